@@ -1,0 +1,73 @@
+import { groupBy, sortBy } from './collections';
+import { addMinutes, getDatePart, getElapsedMinutes, HOUR_MINUTES, toInstant } from './time';
+
+export const DOSE_STATUSES = ['pending', 'taken', 'skipped', 'missed'];
+export const MISSED_THRESHOLD_MINUTES = 12 * HOUR_MINUTES;
+const EDIT_WINDOW_MINUTES = 168 * HOUR_MINUTES;
+
+export function isExtraDose(doseEvent) {
+  return doseEvent.scheduledAt === null;
+}
+
+/** True for a dose that a user answered. */
+export function isRecordedDose({ status }) {
+  return status === 'taken' || status === 'skipped';
+}
+
+export function getDoseLocalDateTime(doseEvent) {
+  return doseEvent.scheduledLocalDateTime ?? doseEvent.takenLocalDateTime;
+}
+
+/** A scheduled dose belongs to its scheduled day, even when it is taken after midnight. */
+export function getDoseDate(doseEvent) {
+  return getDatePart(getDoseLocalDateTime(doseEvent));
+}
+
+export function getMissedDeadline(scheduledAt) {
+  return addMinutes(scheduledAt, MISSED_THRESHOLD_MINUTES);
+}
+
+export function isDoseEditable(doseEvent, now) {
+  return getElapsedMinutes(doseEvent.scheduledAt ?? doseEvent.takenAt, now) <= EDIT_WINDOW_MINUTES;
+}
+
+export function canReturnToPending(doseEvent, now) {
+  return !isExtraDose(doseEvent) && now < getMissedDeadline(doseEvent.scheduledAt);
+}
+
+/**
+ * Returns at most one dose per medicine: its latest dose whose time has come, if that is pending.
+ * Answering that dose never makes an earlier one due, which would prompt a double dose.
+ */
+export function selectDueDoses(doseEvents, now) {
+  const reachedDoses = doseEvents.filter((dose) => !isExtraDose(dose) && dose.scheduledAt <= now);
+  const dosesByMedicineId = groupBy(
+    sortBy(reachedDoses, getDoseLocalDateTime),
+    (dose) => dose.medicineId,
+  );
+  return [...dosesByMedicineId.values()]
+    .map((doses) => doses.at(-1))
+    .filter((dose) => dose.status === 'pending');
+}
+
+/** The fields that a pending dose copies from its medicine and planned dose. */
+export function getPrescribedFields(medicine, plannedDose) {
+  return { amount: plannedDose.amount, doseUnit: medicine.doseUnit, strength: medicine.strength };
+}
+
+export function createPendingDose(id, medicine, plannedDose) {
+  return {
+    id,
+    medicineId: medicine.id,
+    profileId: medicine.profileId,
+    scheduledAt: toInstant(plannedDose.scheduledLocalDateTime),
+    scheduledLocalDateTime: plannedDose.scheduledLocalDateTime,
+    takenAt: null,
+    takenLocalDateTime: null,
+    status: 'pending',
+    ...getPrescribedFields(medicine, plannedDose),
+    note: null,
+    snoozedUntil: null,
+    updatedAt: null,
+  };
+}
