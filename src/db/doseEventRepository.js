@@ -1,0 +1,70 @@
+import { getEndOfDay, getStartOfDay } from '../domain/time';
+import { JSON_LIST } from './defineTable';
+import { doseEventTable } from './tables';
+
+/** Must equal the expression in the doseEventsByProfile index, or SQLite scans the profile. */
+export const DOSE_LOCAL_DATE_TIME = 'coalesce(scheduledLocalDateTime, takenLocalDateTime)';
+
+/** Lists a profile's scheduled and extra doses in the inclusive period, in time order. */
+export function listDoseEvents(database, profileId, { startDate, endDate }) {
+  return doseEventTable.selectRecords(
+    database,
+    `WHERE profileId = ? AND ${DOSE_LOCAL_DATE_TIME} BETWEEN ? AND ?
+     ORDER BY ${DOSE_LOCAL_DATE_TIME}`,
+    [profileId, getStartOfDay(startDate), getEndOfDay(endDate)],
+  );
+}
+
+/** Lists the scheduled doses of every profile that are pending or dated startDate or later. */
+export function listCurrentDoseEvents(database, startDate) {
+  return doseEventTable.queryRecords(
+    database,
+    `SELECT * FROM doseEvents
+     WHERE medicineId IN (SELECT id FROM medicines) AND scheduledLocalDateTime >= ?1
+     UNION ALL
+     SELECT * FROM doseEvents WHERE status = 'pending' AND scheduledLocalDateTime < ?1`,
+    [getStartOfDay(startDate)],
+  );
+}
+
+export function listPendingDoseEvents(database) {
+  return doseEventTable.selectRecords(database, `WHERE status = 'pending'`);
+}
+
+export function listTakenDoseEvents(database, medicineIds, startInstant, endInstant) {
+  return doseEventTable.selectRecords(
+    database,
+    `WHERE medicineId IN ${JSON_LIST} AND takenAt BETWEEN ? AND ?`,
+    [JSON.stringify(medicineIds), startInstant, endInstant],
+  );
+}
+
+/** Returns the earliest scheduledAt of a pending dose that is after `instant`, or null. */
+export async function findNextPendingInstant(database, instant) {
+  const [{ scheduledAt }] = await database.getAllAsync(
+    `SELECT min(scheduledAt) AS scheduledAt FROM doseEvents
+     WHERE status = 'pending' AND scheduledAt > ?`,
+    [instant],
+  );
+  return scheduledAt;
+}
+
+export async function markDosesMissedThrough(database, instant) {
+  await database.runAsync(
+    `UPDATE doseEvents SET status = 'missed', snoozedUntil = NULL
+     WHERE status = 'pending' AND scheduledAt <= ?`,
+    [instant],
+  );
+}
+
+/** Deletes the doses dated after `date` that no user changed and that generation creates again. */
+export async function deleteAutomaticDosesAfter(database, date) {
+  await database.runAsync(
+    `DELETE FROM doseEvents
+     WHERE medicineId IN (SELECT id FROM medicines) AND scheduledLocalDateTime > ?
+       AND status IN ('pending', 'missed') AND updatedAt IS NULL
+       AND scheduledLocalDateTime >=
+         (SELECT scheduleEffectiveFrom FROM medicines WHERE medicines.id = medicineId)`,
+    [getEndOfDay(date)],
+  );
+}
