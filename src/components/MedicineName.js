@@ -1,0 +1,11 @@
+import { Text } from './ui';
+
+/** For a ListRow's title: the name, then the strength in a lighter style. */
+export function MedicineName({ name, strength }) {
+  return (
+    <>
+      {name}
+      {Boolean(strength) && <Text color="textMuted"> {strength}</Text>}
+    </>
+  );
+}

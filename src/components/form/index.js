@@ -1,0 +1,7 @@
+export { ColorField } from './ColorField';
+export { DateTimeButton } from './DateTimeButton';
+export { ClearableDateTimeButton, DateTimeField } from './DateTimeField';
+export { FieldRow, FormField } from './FormField';
+export { FormScreen } from './FormScreen';
+export { TextField } from './TextField';
+export { useZodForm } from './useZodForm';

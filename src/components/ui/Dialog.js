@@ -1,0 +1,59 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles } from '../../contexts/ThemeContext';
+import { Card } from './Card';
+import { IconSquare } from './IconSquare';
+import { Text } from './Text';
+
+/** A centred modal card that is open while it is mounted. */
+export function Dialog({ icon, tone, title, message, onCancel, children }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+
+  return (
+    // Not animated: iOS drops a modal that is presented while another is still being dismissed.
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+          contentContainerStyle={styles.scrollContent}
+        >
+          <Card onAccessibilityEscape={onCancel} style={styles.card}>
+            {icon && <IconSquare icon={icon} tone={tone} />}
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {message && <Text color="textMuted">{message}</Text>}
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const createStyles = ({ colors, radius, shadows, spacing }) =>
+  StyleSheet.create({
+    backdrop: { flex: 1, backgroundColor: colors.backdrop },
+    scrollContent: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: spacing.lg,
+    },
+    card: {
+      width: '100%',
+      maxWidth: 400,
+      padding: spacing.xl,
+      borderRadius: radius.sheet,
+      boxShadow: shadows.raised,
+    },
+  });

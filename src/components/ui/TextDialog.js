@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import { ChoiceDialog } from './ChoiceDialog';
+import { FieldFrame } from './FieldFrame';
+import { TextInput } from './TextInput';
+
+/** Asks for one text value. Resolves with `{ value }`, the output of the zod `schema`, or null. */
+export function TextDialog({
+  label,
+  initialText = '',
+  schema,
+  inputProps,
+  confirmLabel = 'Done',
+  confirmVariant,
+  onResolve,
+  ...props
+}) {
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState();
+
+  function submitText() {
+    const result = schema.safeParse(text);
+    if (result.success) {
+      onResolve({ value: result.data });
+    } else {
+      setError(result.error.issues[0].message);
+    }
+  }
+
+  function changeText(nextText) {
+    setText(nextText);
+    setError(undefined);
+  }
+
+  return (
+    <ChoiceDialog
+      choices={[{ label: confirmLabel, variant: confirmVariant, onPress: submitText }]}
+      onResolve={onResolve}
+      {...props}
+    >
+      <FieldFrame label={label} error={error}>
+        <TextInput
+          autoFocus
+          aria-label={label}
+          value={text}
+          hasError={Boolean(error)}
+          onChangeText={changeText}
+          {...inputProps}
+        />
+      </FieldFrame>
+    </ChoiceDialog>
+  );
+}
