@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { App } from './src/App';
+import { createServices } from './src/native/createServices';
+import { createStore } from './src/store/createStore';
+
+preventAutoHideAsync();
+
+const services = createServices();
+const store = createStore(services);
+
+registerRootComponent(() => <App services={services} store={store} />);

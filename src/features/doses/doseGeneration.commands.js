@@ -1,0 +1,107 @@
+import {
+  deleteAutomaticDosesAfter,
+  findNextPendingInstant,
+  listCurrentDoseEvents,
+  listPendingDoseEvents,
+  markDosesMissedThrough,
+} from '../../db/doseEventRepository';
+import { listMedicinesByIds, listMedicinesToGenerate } from '../../db/medicineRepository';
+import { doseEventTable, medicineTable } from '../../db/tables';
+import { groupBy } from '../../domain/collections';
+import {
+  createPendingDose,
+  getMissedDeadline,
+  MISSED_THRESHOLD_MINUTES,
+} from '../../domain/doseEvent';
+import { planDoseReconciliation } from '../../domain/doseReconciliation';
+import { listPlannedDoses } from '../../domain/schedule';
+import { addDays, addMinutes, getStartOfDay, toInstant, toLocalDate } from '../../domain/time';
+
+/**
+ * Creates the pending doses of every day after each medicine's generatedThroughDate, up to today.
+ * Call it before changing a medicine, so that earlier days are generated from the old schedules.
+ */
+export async function generateDoseEvents({ database, services, now }) {
+  const today = toLocalDate(now);
+  const medicines = await listMedicinesToGenerate(database, today);
+
+  // The date moves backwards after travel to the west or a clock correction.
+  if (medicines.some((medicine) => medicine.generatedThroughDate > today)) {
+    await deleteAutomaticDosesAfter(database, today);
+  }
+
+  const doseEvents = medicines.flatMap((medicine) => {
+    const period = { startDate: addDays(medicine.generatedThroughDate, 1), endDate: today };
+    return listPlannedDoses(medicine, period).map((plannedDose) =>
+      createPendingDose(services.createId(), medicine, plannedDose),
+    );
+  });
+  await doseEventTable.insertMissingRecords(database, doseEvents);
+
+  const medicineIds = medicines.map((medicine) => medicine.id);
+  await medicineTable.updateByIds(database, medicineIds, { generatedThroughDate: today });
+}
+
+async function applyTimeZoneToPendingDoses(database) {
+  const pendingDoses = await listPendingDoseEvents(database);
+  const changedDoses = pendingDoses
+    .filter((dose) => dose.scheduledAt !== toInstant(dose.scheduledLocalDateTime))
+    .map((dose) => ({ ...dose, scheduledAt: toInstant(dose.scheduledLocalDateTime) }));
+  await doseEventTable.upsertRecords(database, changedDoses);
+}
+
+/** Brings the doses of every profile up to the current time and time zone. */
+export async function refreshDoseEvents(context) {
+  const { database, now } = context;
+  await applyTimeZoneToPendingDoses(database);
+  await generateDoseEvents(context);
+  await markDosesMissedThrough(database, addMinutes(now, -MISSED_THRESHOLD_MINUTES));
+}
+
+/** Returns the next midnight, or the next future missed deadline when that is earlier. */
+export async function getNextRefreshInstant({ database, now }) {
+  const midnight = toInstant(getStartOfDay(addDays(toLocalDate(now), 1)));
+  const scheduledAt = await findNextPendingInstant(
+    database,
+    addMinutes(now, -MISSED_THRESHOLD_MINUTES),
+  );
+  const missedDeadline = scheduledAt ? getMissedDeadline(scheduledAt) : midnight;
+  return missedDeadline < midnight ? missedDeadline : midnight;
+}
+
+/**
+ * Makes the pending doses of the given medicines match what is stored for them. Call it after
+ * creating, editing, archiving, pausing, resuming or importing them. It marks nothing missed.
+ * Returns the ids of the medicines whose schedules take effect tomorrow.
+ */
+export async function reconcileDoseEvents({ database, services, now }, medicineIds) {
+  const today = toLocalDate(now);
+  const medicines = await listMedicinesByIds(database, medicineIds);
+  const currentDoses = await listCurrentDoseEvents(database, today);
+  const dosesByMedicineId = groupBy(currentDoses, (dose) => dose.medicineId);
+  const plans = medicines.map((medicine) => ({
+    medicine,
+    ...planDoseReconciliation(medicine, dosesByMedicineId.get(medicine.id) ?? [], today),
+  }));
+
+  await doseEventTable.deleteByIds(
+    database,
+    plans.flatMap((plan) => plan.dosesToDelete.map((dose) => dose.id)),
+  );
+  await doseEventTable.upsertRecords(
+    database,
+    plans.flatMap(({ medicine, dosesToCreate, dosesToUpdate }) => [
+      ...dosesToUpdate,
+      ...dosesToCreate.map((dose) => createPendingDose(services.createId(), medicine, dose)),
+    ]),
+  );
+  await medicineTable.upsertRecords(
+    database,
+    plans.map(({ medicine, scheduleEffectiveFrom }) => ({
+      ...medicine,
+      scheduleEffectiveFrom,
+      generatedThroughDate: today,
+    })),
+  );
+  return plans.filter((plan) => plan.isDeferred).map((plan) => plan.medicine.id);
+}

@@ -1,0 +1,2 @@
+export const exportRoutes = [];
+export const importRoutes = [];

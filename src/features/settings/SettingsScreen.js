@@ -1,0 +1,5 @@
+import { TabScreen } from '../profiles/TabScreen';
+
+export function SettingsScreen() {
+  return <TabScreen title="Settings" />;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '../profiles/TabScreen';
+
+export function StatsScreen() {
+  return <TabScreen title="Stats" />;
+}
