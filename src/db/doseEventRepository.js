@@ -27,6 +27,43 @@ export function listCurrentDoseEvents(database, startDate) {
   );
 }
 
+export function listMedicineScheduledDoses(database, medicineId, startDate) {
+  return doseEventTable.selectRecords(
+    database,
+    'WHERE medicineId = ? AND scheduledLocalDateTime >= ? ORDER BY scheduledLocalDateTime',
+    [medicineId, getStartOfDay(startDate)],
+  );
+}
+
+/** Lists a medicine's latest doses that are not pending, newest first. */
+export function listRecentDoseEvents(database, medicineId, maxCount) {
+  // Each subquery reads at most maxCount rows from its own index.
+  return doseEventTable.queryRecords(
+    database,
+    `SELECT * FROM (
+       SELECT * FROM (
+         SELECT * FROM doseEvents
+         WHERE medicineId = ?1 AND scheduledLocalDateTime IS NOT NULL AND status <> 'pending'
+         ORDER BY scheduledLocalDateTime DESC LIMIT ?2
+       )
+       UNION
+       SELECT * FROM (
+         SELECT * FROM doseEvents WHERE medicineId = ?1 AND takenAt IS NOT NULL
+         ORDER BY takenAt DESC LIMIT ?2
+       )
+     ) ORDER BY ${DOSE_LOCAL_DATE_TIME} DESC LIMIT ?2`,
+    [medicineId, maxCount],
+  );
+}
+
+export async function countMedicineDoseEvents(database, medicineId) {
+  const [{ doseEventCount }] = await database.getAllAsync(
+    'SELECT count(*) AS doseEventCount FROM doseEvents WHERE medicineId = ?',
+    [medicineId],
+  );
+  return doseEventCount;
+}
+
 export function listPendingDoseEvents(database) {
   return doseEventTable.selectRecords(database, `WHERE status = 'pending'`);
 }

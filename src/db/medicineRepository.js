@@ -3,7 +3,7 @@ import { groupBy } from '../domain/collections';
 import { sortByName } from '../domain/medicine';
 import { getStartOfDay } from '../domain/time';
 import { JSON_LIST } from './defineTable';
-import { medicineTable, scheduleTable } from './tables';
+import { medicinePhotoTable, medicineTable, scheduleTable } from './tables';
 
 // ?1 is the start of today as a localDateTime.
 const SELECT_SUMMARIES = `
@@ -68,4 +68,23 @@ export async function listMedicineSummaries(database, profileId, today) {
 export async function findMedicineSummary(database, medicineId, today) {
   const [medicine] = await querySummaries(database, 'id', medicineId, today);
   return medicine ?? null;
+}
+
+async function replaceMedicineChildren(database, table, medicineId, records) {
+  await database.runAsync(`DELETE FROM ${table.name} WHERE medicineId = ?`, [medicineId]);
+  await table.upsertRecords(database, records);
+}
+
+export function replaceSchedules(database, medicineId, schedules) {
+  return replaceMedicineChildren(database, scheduleTable, medicineId, schedules);
+}
+
+export function replaceMedicinePhotos(database, medicineId, photos) {
+  return replaceMedicineChildren(database, medicinePhotoTable, medicineId, photos);
+}
+
+export function listMedicinePhotos(database, medicineId) {
+  return medicinePhotoTable.selectRecords(database, 'WHERE medicineId = ? ORDER BY sortOrder', [
+    medicineId,
+  ]);
 }

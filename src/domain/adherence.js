@@ -21,3 +21,8 @@ export function countDoseStatuses(doseEvents) {
     pendingCount: countStatus('pending'),
   };
 }
+
+/** The fill of a day's ring, from 0 to 1. Unlike adherence, it counts pending doses. */
+export function getTakenFraction({ takenCount, scheduledCount }) {
+  return scheduledCount === 0 ? 0 : takenCount / scheduledCount;
+}

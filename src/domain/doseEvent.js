@@ -1,4 +1,5 @@
 import { groupBy, sortBy } from './collections';
+import { isMedicineActive } from './medicine';
 import { addMinutes, getDatePart, getElapsedMinutes, HOUR_MINUTES, toInstant } from './time';
 
 export const DOSE_STATUSES = ['pending', 'taken', 'skipped', 'missed'];
@@ -31,8 +32,12 @@ export function isDoseEditable(doseEvent, now) {
   return getElapsedMinutes(doseEvent.scheduledAt ?? doseEvent.takenAt, now) <= EDIT_WINDOW_MINUTES;
 }
 
-export function canReturnToPending(doseEvent, now) {
-  return !isExtraDose(doseEvent) && now < getMissedDeadline(doseEvent.scheduledAt);
+export function canReturnToPending(doseEvent, medicine, now) {
+  return (
+    isMedicineActive(medicine) &&
+    !isExtraDose(doseEvent) &&
+    now < getMissedDeadline(doseEvent.scheduledAt)
+  );
 }
 
 /**

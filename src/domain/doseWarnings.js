@@ -2,8 +2,8 @@ import { sortBy } from './collections';
 import { formatCount } from './text';
 import {
   addMinutes,
+  countClockMinutes,
   DAY_MINUTES,
-  getDatePart,
   getElapsedMinutes,
   HOUR_MINUTES,
   toLocalDateTime,
@@ -46,7 +46,9 @@ export function findDoseWarnings(medicine, takenAt, otherDoses) {
   if (getDistanceMinutes(nearestDose) <= DUPLICATE_WINDOW_MINUTES) {
     warnings.push({ type: 'duplicate', otherLocalDateTime });
   }
-  if (minIntervalMinutes && getDistanceMinutes(nearestDose) < minIntervalMinutes) {
+  // Clock minutes, so that a gap shown as ending at 03:30 has ended at 03:30:00.
+  const gapMinutes = Math.abs(countClockMinutes(nearestDose.takenAt, takenAt));
+  if (minIntervalMinutes && gapMinutes < minIntervalMinutes) {
     const endLocalDateTime = toLocalDateTime(addMinutes(nearestDose.takenAt, minIntervalMinutes));
     warnings.push(
       nearestDose.takenAt <= takenAt
@@ -67,20 +69,26 @@ function describeInterval(minutes) {
     : `${minutes}-minute gap`;
 }
 
+/** "4-hour gap, at most 4 doses in 24 hours", or null when the medicine has no limit. */
+export function describeDoseLimits({ minIntervalMinutes, maxDosesPer24Hours }) {
+  const limits = [
+    minIntervalMinutes && describeInterval(minIntervalMinutes),
+    maxDosesPer24Hours && `at most ${formatCount(maxDosesPer24Hours, 'dose')} in 24 hours`,
+  ];
+  return limits.filter(Boolean).join(', ') || null;
+}
+
 /** Returns one sentence without a full stop. */
 export function describeDoseWarning(warning, formatter, today) {
-  const formatMoment = (localDateTime) =>
-    getDatePart(localDateTime) === today
-      ? `at ${formatter.formatTimePart(localDateTime)}`
-      : formatter.formatRelativeDateTime(localDateTime, today);
+  const formatTime = (localDateTime) => formatter.formatTimePhrase(localDateTime, today);
 
   switch (warning.type) {
     case 'duplicate':
-      return `A dose was already taken ${formatMoment(warning.otherLocalDateTime)}`;
+      return `A dose was already taken ${formatTime(warning.otherLocalDateTime)}`;
     case 'intervalAfterDose':
-      return `Your ${describeInterval(warning.minIntervalMinutes)} ends ${formatMoment(warning.endLocalDateTime)}`;
+      return `Your ${describeInterval(warning.minIntervalMinutes)} ends ${formatTime(warning.endLocalDateTime)}`;
     case 'intervalBeforeDose':
-      return `The dose taken ${formatMoment(warning.otherLocalDateTime)} is inside your ${describeInterval(warning.minIntervalMinutes)}`;
+      return `The dose taken ${formatTime(warning.otherLocalDateTime)} is inside your ${describeInterval(warning.minIntervalMinutes)}`;
     case 'dailyLimit':
       return `This makes ${formatCount(warning.doseCount, 'dose')} in 24 hours, and your limit is ${warning.maxDosesPer24Hours}`;
     default:

@@ -77,6 +77,11 @@ export function createFormatter({ languageTag, uses24HourClock }) {
     return formatTime(getTimePart(localDateTime));
   }
 
+  function formatRelativeDateTime(localDateTime, today) {
+    const day = formatRelativeDate(getDatePart(localDateTime), today);
+    return `${day} at ${formatTimePart(localDateTime)}`;
+  }
+
   return {
     /** "08:00" or "8:00 AM", from a time. */
     formatTime,
@@ -107,8 +112,12 @@ export function createFormatter({ languageTag, uses24HourClock }) {
     /** "today", "yesterday", "tomorrow", "Sunday" (in the past week) or "3 Nov". */
     formatRelativeDate,
     /** "yesterday at 10:40" */
-    formatRelativeDateTime: (localDateTime, today) =>
-      `${formatRelativeDate(getDatePart(localDateTime), today)} at ${formatTimePart(localDateTime)}`,
+    formatRelativeDateTime,
+    /** The same, but "at 10:40" for today. */
+    formatTimePhrase: (localDateTime, today) =>
+      getDatePart(localDateTime) === today
+        ? `at ${formatTimePart(localDateTime)}`
+        : formatRelativeDateTime(localDateTime, today),
     /** Never grouped, because "1,000 mg" reads as 1 mg in some regions. */
     formatNumber,
     /** The initial text of a number input; empty for null. */

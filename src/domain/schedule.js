@@ -1,8 +1,17 @@
 import { sortBy } from './collections';
-import { isMedicineActive, listFixedSchedules } from './medicine';
-import { addDays, countDaysBetween, getIsoWeekday, getLaterValue, joinDateTime } from './time';
+import { isAsNeeded, isCourseFinished, isMedicineActive, listFixedSchedules } from './medicine';
+import {
+  addDays,
+  countDaysBetween,
+  getIsoWeekday,
+  getLaterValue,
+  getPeriod,
+  joinDateTime,
+} from './time';
 
 const WEEK_DAYS = 7;
+const BATCH_DAYS = 14;
+const LOOKAHEAD_DAYS = 2 * 366;
 
 function getCycleLength({ cycleActiveDays, cycleInactiveDays }) {
   return cycleActiveDays ? cycleActiveDays + cycleInactiveDays : 1;
@@ -61,6 +70,34 @@ export function listPlannedDoses(medicine, period) {
   return expandSchedule(medicine, period).filter(
     (dose) => dose.scheduledLocalDateTime >= medicine.scheduleEffectiveFrom,
   );
+}
+
+/** Yields up to two years of planned doses from startDate on, computing only as many as are read. */
+export function* iteratePlannedDoses(medicine, startDate) {
+  if (!isMedicineActive(medicine) || isAsNeeded(medicine)) {
+    return;
+  }
+  for (let dayOffset = 0; dayOffset < LOOKAHEAD_DAYS; dayOffset += BATCH_DAYS) {
+    const period = getPeriod(addDays(startDate, dayOffset + BATCH_DAYS - 1), BATCH_DAYS);
+    if (isCourseFinished(medicine, period.startDate)) {
+      return;
+    }
+    yield* listPlannedDoses(medicine, period);
+  }
+}
+
+/** Returns the first maxCount planned doses from startDate on that satisfy `predicate`. */
+export function listNextDoses(medicine, startDate, maxCount, predicate) {
+  const nextDoses = [];
+  for (const dose of iteratePlannedDoses(medicine, startDate)) {
+    if (predicate(dose)) {
+      nextDoses.push(dose);
+    }
+    if (nextDoses.length === maxCount) {
+      break;
+    }
+  }
+  return nextDoses;
 }
 
 function findFirstSharedDate(first, second) {

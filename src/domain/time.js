@@ -82,6 +82,12 @@ export function getElapsedMinutes(startInstant, endInstant) {
   return (Date.parse(endInstant) - Date.parse(startInstant)) / MINUTE_MS;
 }
 
+/** The minutes between the two clock times as they are shown, without their seconds. */
+export function countClockMinutes(startInstant, endInstant) {
+  const toMinuteIndex = (instant) => Math.floor(Date.parse(instant) / MINUTE_MS);
+  return toMinuteIndex(endInstant) - toMinuteIndex(startInstant);
+}
+
 /** Both values must be of the same time type. */
 export function getLaterValue(first, second) {
   return first > second ? first : second;

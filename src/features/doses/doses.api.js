@@ -43,12 +43,4 @@ export const dosesApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {
-  useDeleteExtraDoseMutation,
-  useGetNextRefreshInstantQuery,
-  useLogExtraDoseMutation,
-  useMarkDosesTakenMutation,
-  useRefreshDoseEventsMutation,
-  useUndoDoseChangesMutation,
-  useUpdateDoseEventMutation,
-} = dosesApi;
+export const { useGetNextRefreshInstantQuery, useRefreshDoseEventsMutation } = dosesApi;

@@ -17,10 +17,12 @@ import {
 } from '../../domain/doseEvent';
 import { findDoseWarnings, getWarningWindowMinutes } from '../../domain/doseWarnings';
 import { UserFacingError } from '../../domain/errors';
-import { isMedicineActive } from '../../domain/medicine';
 import { hasChangedFields } from '../../domain/records';
 import { listPlannedDoses } from '../../domain/schedule';
 import { addMinutes, getPeriod, toInstant, toLocalDateTime } from '../../domain/time';
+
+export const FUTURE_TIME_MESSAGE = 'That time hasn’t come yet. Choose an earlier time or day.';
+export const LOCKED_DOSE_MESSAGE = 'This dose is more than 7 days old, so it can’t be changed.';
 
 const NOT_TAKEN_FIELDS = { takenAt: null, takenLocalDateTime: null };
 
@@ -34,7 +36,7 @@ function getTakenFields(takenLocalDateTime, now) {
   if (takenAt > now) {
     throw new UserFacingError(
       `takenAt is in the future: takenAt=${takenAt}, now=${now}`,
-      'That time hasn’t come yet. Choose an earlier one.',
+      FUTURE_TIME_MESSAGE,
     );
   }
   return { takenAt, takenLocalDateTime };
@@ -121,7 +123,7 @@ async function getEditableDose({ database, now }, doseEventId) {
   if (!isDoseEditable(doseEvent, now)) {
     throw new UserFacingError(
       `Dose event is outside the edit window: id=${doseEventId}`,
-      'This dose is more than 7 days old, so it can’t be changed.',
+      LOCKED_DOSE_MESSAGE,
     );
   }
   return doseEvent;
@@ -130,7 +132,7 @@ async function getEditableDose({ database, now }, doseEventId) {
 // A pending dose shows what to take, so it gets the prescribed amount, not the one last recorded.
 async function getPendingFields({ database, now }, doseEvent) {
   const [medicine] = await listMedicinesByIds(database, [doseEvent.medicineId]);
-  if (!canReturnToPending(doseEvent, now) || !isMedicineActive(medicine)) {
+  if (!canReturnToPending(doseEvent, medicine, now)) {
     throw new UserFacingError(
       `Dose event cannot return to pending: id=${doseEvent.id}`,
       'This dose can’t go back to pending. Mark it as skipped or missed instead.',
