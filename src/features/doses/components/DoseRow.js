@@ -1,0 +1,92 @@
+import { memo, useState } from 'react';
+
+import { MedicineRow } from '../../../components/MedicineRow';
+import { IconButton, Text } from '../../../components/ui';
+import { useToday } from '../../../contexts/ClockContext';
+import { useFormatter } from '../../../contexts/FormatterContext';
+import { getDoseDate, getDoseLocalDateTime, isExtraDose } from '../../../domain/doseEvent';
+import { formatMedicineName, isExpired } from '../../../domain/medicine';
+import { joinDetails } from '../../../domain/text';
+import { getDatePart } from '../../../domain/time';
+import { DOSE_STATUS_DISPLAY } from '../doseStatuses';
+import { ExpiryNotice } from '../ExpiryNotice';
+import { useDoseActions } from '../useDoseActions';
+import { DoseSheet } from './DoseSheet';
+import { DoseStatusMark } from './DoseStatusMark';
+
+function describeStatus(doseEvent, formatter, today) {
+  const { status, takenLocalDateTime } = doseEvent;
+  if (status !== 'taken') {
+    return DOSE_STATUS_DISPLAY[status].label;
+  }
+  return getDatePart(takenLocalDateTime) === getDoseDate(doseEvent)
+    ? `Taken ${formatter.formatTimePart(takenLocalDateTime)}`
+    : `Taken ${formatter.formatRelativeDateTime(takenLocalDateTime, today)}`;
+}
+
+// Memoized so that taking one dose renders one row: RTK Query keeps unchanged records identical.
+export const DoseRow = memo(function DoseRow({ doseEvent, medicine, showsScheduledTime }) {
+  const formatter = useFormatter();
+  const today = useToday();
+  const { takeDoses } = useDoseActions();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const { status, strength, note } = doseEvent;
+  const isTakenOnTap =
+    status === 'pending' || (status === 'missed' && getDoseDate(doseEvent) === today);
+  const fullName = formatMedicineName({ name: medicine.name, strength });
+  const amount = formatter.formatDoseAmount(doseEvent.amount, doseEvent.doseUnit);
+  const time = formatter.formatTimePart(getDoseLocalDateTime(doseEvent));
+  const statusText = describeStatus(doseEvent, formatter, today);
+  const remark = joinDetails([isTakenOnTap && medicine.usage, note]);
+  const expiryText = isTakenOnTap && isExpired(medicine, today) && 'Expired';
+  const openSheet = () => setIsSheetOpen(true);
+
+  return (
+    <>
+      <MedicineRow
+        aria-label={[fullName, `${amount} at ${time}`, statusText, remark, expiryText]
+          .filter(Boolean)
+          .join(', ')}
+        accessibilityHint={isTakenOnTap ? 'Marks this dose as taken' : 'Opens this dose'}
+        medicine={medicine}
+        strength={strength}
+        trailing={<DoseStatusMark status={status} />}
+        onPress={isTakenOnTap ? () => takeDoses([doseEvent], [medicine]) : openSheet}
+        onLongPress={openSheet}
+        action={
+          <IconButton
+            icon="ellipsis-v"
+            iconSize={15}
+            label={`Options for ${fullName} at ${time}`}
+            onPress={openSheet}
+          />
+        }
+      >
+        <Text variant="caption" color="textMuted">
+          {joinDetails([showsScheduledTime && !isExtraDose(doseEvent) && time, amount])}
+          {' · '}
+          <Text
+            variant={status === 'pending' ? 'caption' : 'captionStrong'}
+            color={DOSE_STATUS_DISPLAY[status].color}
+          >
+            {statusText}
+          </Text>
+        </Text>
+        {remark !== '' && (
+          <Text variant="caption" color="textMuted">
+            {remark}
+          </Text>
+        )}
+        {isTakenOnTap && <ExpiryNotice medicine={medicine} />}
+      </MedicineRow>
+      {isSheetOpen && (
+        <DoseSheet
+          doseEvent={doseEvent}
+          medicine={medicine}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+});
