@@ -38,7 +38,9 @@ export function planDoseReconciliation(medicine, doseEvents, today) {
   const isInEffect = (dose) => dose.scheduledLocalDateTime >= scheduleEffectiveFrom;
   const findPlannedDose = (dose) => plannedDosesByTime.get(dose.scheduledLocalDateTime);
   const storedDosesByTime = indexByScheduledTime(doseEvents);
-  const affectedDoses = pendingDoses.filter(isInEffect);
+  const affectedDoses = pendingDoses.filter(
+    (dose) => isInEffect(dose) && getDoseDate(dose) >= today,
+  );
   return {
     ...timing,
     dosesToCreate: plannedDoses.filter(
