@@ -19,21 +19,30 @@ export const baseApi = createApi({
 });
 
 /**
- * Returns a queryFn that calls `operation({ database, services, now }, argument)` while holding the
- * connection lock. A failed mutation shows its error's `userMessage` in a toast: that of a
- * UserFacingError, or else `failureMessage`.
+ * Returns a queryFn that calls `operation({ services, runExclusive }, argument)` without holding the
+ * connection lock, for work that waits on a system sheet. A failure shows its error's `userMessage`
+ * in a toast: that of a UserFacingError, or else `failureMessage`.
  */
-export function createQueryFn(operation, failureMessage) {
+export function createUnlockedQueryFn(operation, failureMessage) {
   return async (argument, { extra: { connection, services } }) => {
-    try {
-      const data = await connection.runExclusive((database) =>
-        operation({ database, services, now: new Date().toISOString() }, argument),
+    const runExclusive = (command) =>
+      connection.runExclusive((database) =>
+        command({ database, services, now: new Date().toISOString() }),
       );
-      return { data: data ?? null };
+    try {
+      return { data: (await operation({ services, runExclusive }, argument)) ?? null };
     } catch ({ name, message, userMessage = failureMessage }) {
       return { error: { name, message, userMessage } };
     }
   };
+}
+
+/** Calls `command({ database, services, now }, argument)` while holding the connection lock. */
+export function createQueryFn(command, failureMessage) {
+  return createUnlockedQueryFn(
+    ({ runExclusive }, argument) => runExclusive((context) => command(context, argument)),
+    failureMessage,
+  );
 }
 
 /** Like createQueryFn, with `command` inside one transaction. */
