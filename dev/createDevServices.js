@@ -7,6 +7,7 @@ import { browserPrinting, browserSharing } from './standIns/browserDocuments';
 import { browserFiles } from './standIns/browserFiles';
 import { createBrowserImagePicker } from './standIns/browserImagePicker';
 import { createBrowserPhotoStorage } from './standIns/browserPhotoStorage';
+import { createFakeScheduler } from './standIns/fakeScheduler';
 import { createInMemoryClipboard } from './standIns/inMemoryClipboard';
 
 export async function createDevServices() {
@@ -20,6 +21,7 @@ export async function createDevServices() {
     files: browserFiles,
     haptics: { playSuccess: () => {} },
     imagePicker: createBrowserImagePicker(),
+    notifications: createFakeScheduler({ openSystemSettings: browserDevice.openSystemSettings }),
     openDatabase,
     photoStorage: await createBrowserPhotoStorage(),
     printing: browserPrinting,

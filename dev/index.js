@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
+import { registerNotificationHandler } from '../src/features/reminders/notificationHandler';
 import { createStore } from '../src/store/createStore';
 import { createDevServices } from './createDevServices';
 import { DevPanel } from './panel/DevPanel';
@@ -13,6 +14,7 @@ import { loadSample } from './sample/sample.api';
 async function startPreview() {
   const services = await createDevServices();
   const store = createStore(services);
+  registerNotificationHandler(services, store);
   globalThis.devServices = services;
 
   const sampleName = new URLSearchParams(window.location.search).get('sample');

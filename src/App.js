@@ -8,6 +8,7 @@ import { ClockProvider } from './contexts/ClockContext';
 import { FormatterProvider } from './contexts/FormatterContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { DoseRefresher } from './features/doses/DoseRefresher';
+import { ReminderRefresher } from './features/reminders/ReminderRefresher';
 import { AppEffects } from './features/startup/AppEffects';
 import { StartupGate } from './features/startup/StartupGate';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -21,6 +22,7 @@ export function App({ services, store }) {
             <StartupGate>
               <AppEffects />
               <DoseRefresher />
+              <ReminderRefresher />
               <FormatterProvider>
                 <ClockProvider>
                   <DialogHost>

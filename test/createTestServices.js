@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
 
+import { createFakeScheduler } from '../dev/standIns/fakeScheduler';
 import { createInMemoryClipboard } from '../dev/standIns/inMemoryClipboard';
 import { createFakeDocuments } from './fakes/fakeDocuments';
 import { createFakeFiles } from './fakes/fakeFiles';
@@ -46,6 +47,7 @@ export function createTestServices(database, locale) {
     },
     files: createFakeFiles(),
     haptics: { playSuccess: jest.fn() },
+    notifications: createFakeScheduler({ openSystemSettings: jest.fn(async () => {}) }),
     openDatabase: jest.fn(async () => database),
   };
 }

@@ -8,6 +8,7 @@ import { createDevice } from './device';
 import { files } from './files';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
+import { notifications } from './notifications';
 import { photoStorage } from './photoStorage';
 import { printing } from './printing';
 import { sharing } from './sharing';
@@ -23,6 +24,7 @@ export function createServices() {
     files,
     haptics,
     imagePicker,
+    notifications,
     openDatabase,
     photoStorage,
     printing,

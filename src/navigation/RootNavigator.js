@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
@@ -11,6 +15,7 @@ import { FirstRunScreen } from '../features/profiles/FirstRunScreen';
 import { useHousehold } from '../features/profiles/profiles.api';
 import { profileRoutes } from '../features/profiles/profiles.routes';
 import { reminderRoutes } from '../features/reminders/reminders.routes';
+import { useNotificationNavigation } from '../features/reminders/useNotificationNavigation';
 import { reportRoutes } from '../features/report/report.routes';
 import { settingsRoutes } from '../features/settings/settings.routes';
 import { statsRoutes } from '../features/stats/stats.routes';
@@ -41,6 +46,8 @@ export function RootNavigator() {
   const { colors, isDark } = useTheme();
   const { activeProfile } = useHousehold();
   const routes = activeProfile ? MAIN_ROUTES : FIRST_RUN_ROUTES;
+  const navigationRef = useNavigationContainerRef();
+  useNotificationNavigation(navigationRef);
 
   const navigationTheme = useMemo(
     () => ({
@@ -53,7 +60,11 @@ export function RootNavigator() {
 
   return (
     <ActiveProfileContext value={activeProfile}>
-      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={navigationTheme}
+        documentTitle={{ enabled: false }}
+      >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Group navigationKey={activeProfile ? 'main' : 'firstRun'}>
             {routes.map(({ name, component, isModal }) => (

@@ -1,15 +1,28 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { createConnection } from '../db/connection';
+import { remindersSlice } from '../features/reminders/reminders.slice';
+import {
+  createReminderSyncQueue,
+  REMINDER_SYNC_LISTENER,
+} from '../features/reminders/reminderSync';
 import { baseApi } from './baseApi';
 
 /** Call once per runtime: the store owns the database connection. */
 export function createStore(services) {
-  const extra = { services, connection: createConnection(services.openDatabase) };
+  const extra = {
+    services,
+    connection: createConnection(services.openDatabase),
+    reminderSyncQueue: createReminderSyncQueue(),
+  };
   const listenerMiddleware = createListenerMiddleware({ extra });
+  listenerMiddleware.startListening(REMINDER_SYNC_LISTENER);
 
   return configureStore({
-    reducer: { [baseApi.reducerPath]: baseApi.reducer },
+    reducer: {
+      [baseApi.reducerPath]: baseApi.reducer,
+      [remindersSlice.reducerPath]: remindersSlice.reducer,
+    },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },

@@ -1,0 +1,11 @@
+import { Badge } from '../../../components/ui';
+
+const BADGES = {
+  allowed: { label: 'Allowed', tone: 'brand' },
+  denied: { label: 'Blocked', tone: 'danger' },
+  notRequested: { label: 'Not set up', tone: 'warning' },
+};
+
+export function PermissionBadge({ permission }) {
+  return permission && <Badge {...BADGES[permission]} />;
+}

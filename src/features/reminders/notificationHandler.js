@@ -1,0 +1,89 @@
+// Runs without React when the app is closed.
+import { getDoseDate, isRecordedDose } from '../../domain/doseEvent';
+import { getWarningTitle } from '../../domain/doseWarnings';
+import { createFormatter } from '../../domain/formatter';
+import { createActionNotice } from '../../domain/reminderNotifications';
+import { toLocalDate } from '../../domain/time';
+import { dosesApi } from '../doses/doses.api';
+import { remindersApi } from './reminders.api';
+import { setPressedNotification } from './reminders.slice';
+import { syncReminders } from './reminderSync';
+
+const ACTIONS = {
+  taken: { endpoint: dosesApi.endpoints.markDosesTaken, outcome: 'recorded as taken' },
+  skip: { endpoint: dosesApi.endpoints.markDosesSkipped, outcome: 'recorded as skipped' },
+  snooze: { endpoint: remindersApi.endpoints.snoozeDoses, outcome: 'snoozed' },
+};
+
+// An earlier day's notification looks like today's, so its buttons must not record anything.
+function isActionExpired(actionId, doseEvent) {
+  const isToday = getDoseDate(doseEvent) === toLocalDate(new Date());
+  return doseEvent.status === 'missed' && (actionId === 'snooze' || !isToday);
+}
+
+/** Resolves with `{ title, doseEvents }` for the doses that it left unchanged, or with null. */
+async function applyAction(dispatch, actionId, target) {
+  const mutate = (endpoint, argument) =>
+    dispatch(endpoint.initiate(argument, { track: false })).unwrap();
+
+  await mutate(dosesApi.endpoints.refreshDoseEvents);
+  const targetDoses = await dispatch(
+    remindersApi.endpoints.listTargetDoses.initiate(target, {
+      forceRefetch: true,
+      subscribe: false,
+    }),
+  ).unwrap();
+
+  const doseEvents = targetDoses.filter((dose) => !isRecordedDose(dose));
+  const expiredDoses = doseEvents.filter((dose) => isActionExpired(actionId, dose));
+  const doseEventIds = doseEvents
+    .filter((dose) => !expiredDoses.includes(dose))
+    .map((dose) => dose.id);
+  const result = await mutate(ACTIONS[actionId].endpoint, { doseEventIds });
+
+  const unconfirmedDoses = result?.unconfirmedDoses ?? [];
+  if (unconfirmedDoses.length > 0) {
+    return {
+      title: getWarningTitle(unconfirmedDoses.flatMap((dose) => dose.warnings)),
+      doseEvents: [...unconfirmedDoses.map((dose) => dose.doseEvent), ...expiredDoses],
+    };
+  }
+  return expiredDoses.length > 0
+    ? { title: 'That reminder was too old', doseEvents: expiredDoses }
+    : null;
+}
+
+async function handleAction(dispatch, { device, notifications }, { actionId, notification }) {
+  const { target } = notification;
+  const displayNotice = (title, medicineIds) =>
+    notifications.displayNotification(
+      createActionNotice(
+        { ...target, medicineIds },
+        { title, outcome: ACTIONS[actionId].outcome },
+        createFormatter(device.getLocale()),
+      ),
+    );
+
+  try {
+    const refusal = await applyAction(dispatch, actionId, target);
+    if (refusal) {
+      const medicineIds = refusal.doseEvents.map((dose) => dose.medicineId);
+      await displayNotice(refusal.title, medicineIds);
+    }
+  } catch {
+    await displayNotice('Couldn’t save your answer', target.medicineIds);
+  }
+}
+
+/** Call once, from the entry file. The system keeps the app awake until the handler resolves. */
+export function registerNotificationHandler(services, { dispatch }) {
+  services.notifications.setEventHandler(async (event) => {
+    if (event.type === 'press') {
+      dispatch(setPressedNotification(event.notification));
+    }
+    if (event.type === 'action') {
+      await handleAction(dispatch, services, event);
+    }
+    await dispatch(syncReminders());
+  });
+}
