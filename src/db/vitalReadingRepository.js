@@ -1,4 +1,5 @@
 import { getEndOfDay, getStartOfDay } from '../domain/time';
+import { METRIC_NAMES } from '../domain/vitals';
 import { selectKeysetPage } from './keysetPage';
 import { vitalReadingTable } from './tables';
 
@@ -21,4 +22,23 @@ export function getVitalReadingPage(database, { profileId, metric }, cursor) {
     keyColumns: TIME_ORDER_COLUMNS,
     cursor,
   });
+}
+
+/**
+ * Lists `{ metric, lastLocalDateTime }` for every metric, in descending order of its reading count
+ * from startDate on. lastLocalDateTime is null for a metric without any reading.
+ */
+export function listMetricUsage(database, profileId, startDate) {
+  return database.getAllAsync(
+    `SELECT metrics.value AS metric,
+       (SELECT max(measuredLocalDateTime) FROM vitalReadings
+        WHERE profileId = ?1 AND vitalReadings.metric = metrics.value) AS lastLocalDateTime
+     FROM json_each(?2) AS metrics
+     ORDER BY
+       (SELECT count(*) FROM vitalReadings
+        WHERE profileId = ?1 AND vitalReadings.metric = metrics.value
+          AND measuredLocalDateTime >= ?3) DESC,
+       metrics.key`,
+    [profileId, JSON.stringify(METRIC_NAMES), getStartOfDay(startDate)],
+  );
 }

@@ -7,6 +7,7 @@ const MARKER_INSET = 6;
 const MIN_WIDTH_PER_MARKER = 7;
 // The axis spans at least this share of the values, so that a tiny change is not drawn as a cliff.
 const MIN_RELATIVE_SPAN = 0.03;
+const VERTICAL_DISTANCE_WEIGHT = 0.1;
 
 // Parsing as UTC gives every day the same width, also across a DST transition.
 function getWallClockMs(localDateTime) {
@@ -64,4 +65,17 @@ export function buildLineChart({ metric, readings, unit, period, width, height }
     }),
     hasMarkers: readings.length * MIN_WIDTH_PER_MARKER <= plotArea.right - plotArea.left,
   };
+}
+
+/**
+ * Returns the index of the reading nearest to a touch. The vertical distance has a small weight, so
+ * that it decides only between readings taken at almost the same time.
+ */
+export function findNearestReadingIndex({ lines }, { x, y }) {
+  const getDistance = (point) =>
+    Math.abs(point.x - x) + Math.abs(point.y - y) * VERTICAL_DISTANCE_WEIGHT;
+  const distances = lines[0].points.map((_, index) =>
+    Math.min(...lines.map(({ points }) => getDistance(points[index]))),
+  );
+  return distances.lastIndexOf(Math.min(...distances));
 }

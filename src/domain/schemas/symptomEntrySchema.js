@@ -12,7 +12,7 @@ import {
 export const MAX_SEVERITY = 10;
 const MAX_TAG_COUNT = 30;
 
-export const symptomTagSchema = createRequiredTextSchema(60, 'Enter a symptom');
+const symptomTagSchema = createRequiredTextSchema(60, 'Enter a symptom');
 
 /** The fields of a diary entry that a user enters. */
 export const symptomEntryFieldsSchema = z.object({

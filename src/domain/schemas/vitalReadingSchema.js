@@ -18,8 +18,8 @@ export const vitalReadingFieldsSchema = z.object({
   note: noteSchema,
 });
 
-// "mmol/l" and "mmolL" name the same unit, as do "°C", "C" and "celsius".
-function isUnitSpelling(text, { name, label }) {
+/** "mmol/l" and "mmolL" name the same unit, as do "°C", "C" and "celsius". */
+export function isUnitSpelling(text, { name, label }) {
   const normalizeSpelling = (spelling) => spelling.toLowerCase().replace(/[\s/°]/g, '');
   return [name, label].map(normalizeSpelling).includes(normalizeSpelling(text));
 }
