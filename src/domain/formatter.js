@@ -59,6 +59,8 @@ export function createFormatter({ languageTag, uses24HourClock }) {
     return getNumberFormat(maximumFractionDigits).format(value);
   }
 
+  const decimalSeparator = formatNumber(0.5).includes(',') ? ',' : '.';
+
   function formatDate(date, today) {
     const isSameYear = date.slice(0, 4) === today.slice(0, 4);
     return isSameYear ? formatShortDate(date) : formatShortDateWithYear(date);
@@ -83,6 +85,7 @@ export function createFormatter({ languageTag, uses24HourClock }) {
   }
 
   return {
+    decimalSeparator,
     /** "08:00" or "8:00 AM", from a time. */
     formatTime,
     /** The same, from a localDateTime. */
@@ -122,7 +125,7 @@ export function createFormatter({ languageTag, uses24HourClock }) {
     formatNumber,
     /** The initial text of a number input; empty for null. */
     formatNumberInput: (value) =>
-      value === null ? '' : formatDecimalInput(value, formatNumber(0.5).includes(',') ? ',' : '.'),
+      value === null ? '' : formatDecimalInput(value, decimalSeparator),
     /** "2 tablets" */
     formatDoseAmount: (amount, doseUnit) =>
       `${formatNumber(amount)} ${inflectDoseUnit(doseUnit, amount)}`,

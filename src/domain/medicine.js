@@ -24,6 +24,14 @@ export function isAsNeeded(medicine) {
   return listFixedSchedules(medicine).length === 0;
 }
 
+export function hasReminders(medicine) {
+  return listFixedSchedules(medicine).some((schedule) => schedule.remindersOn);
+}
+
+export function isScheduleCurrent({ startDate, endDate }, today) {
+  return startDate <= today && (endDate === null || endDate >= today);
+}
+
 export function isCourseFinished({ schedules }, today) {
   return schedules.length > 0 && schedules.every(({ endDate }) => endDate && endDate < today);
 }

@@ -86,13 +86,11 @@ export function* iteratePlannedDoses(medicine, startDate) {
   }
 }
 
-/** Returns the first maxCount planned doses from startDate on that satisfy `predicate`. */
-export function listNextDoses(medicine, startDate, maxCount, predicate) {
+/** Returns the first maxCount planned doses from startDate on. */
+export function listNextDoses(medicine, startDate, maxCount) {
   const nextDoses = [];
   for (const dose of iteratePlannedDoses(medicine, startDate)) {
-    if (predicate(dose)) {
-      nextDoses.push(dose);
-    }
+    nextDoses.push(dose);
     if (nextDoses.length === maxCount) {
       break;
     }

@@ -4,6 +4,7 @@ import { isCourseFinished, isExpired } from './medicine';
 import { iteratePlannedDoses } from './schedule';
 import { addDays, countDaysBetween, getDatePart } from './time';
 
+const FORECAST_DAYS = 365;
 const LOW_STOCK_DAYS = 7;
 const EXPIRY_NOTICE_DAYS = 30;
 
@@ -18,7 +19,7 @@ export function getRemainingStock({ stockAmount, amountTakenSinceCount }) {
  * Returns the date of the last planned dose that the stock covers, or today when it covers none.
  * Returns null when the stock covers every planned dose or lasts more than horizonDays.
  */
-export function forecastRunOutDate(medicine, today, horizonDays) {
+export function forecastRunOutDate(medicine, today, horizonDays = FORECAST_DAYS) {
   if (medicine.stockAmount === null) {
     return null;
   }

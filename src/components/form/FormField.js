@@ -9,7 +9,7 @@ import { FieldFrame, Row, useScrollToView } from '../ui';
  * A failed submit scrolls to the first invalid field and announces its error.
  */
 export function FormField({ name, label, hint, isHalfWidth, style, children }) {
-  const { getFieldState } = useFormContext();
+  const { getFieldState, trigger } = useFormContext();
   const { field, fieldState } = useController({ name });
   const { value, onChange, onBlur, ref: registerFocusTarget } = field;
   const scrollToView = useScrollToView();
@@ -24,6 +24,14 @@ export function FormField({ name, label, hint, isHalfWidth, style, children }) {
     });
   }, [registerFocusTarget, scrollToView, getFieldState, name]);
 
+  // Before the first submit, react-hook-form does not validate a changed field again.
+  function changeValue(nextValue) {
+    onChange(nextValue);
+    if (fieldState.invalid) {
+      trigger(name);
+    }
+  }
+
   return (
     <FieldFrame
       ref={frameRef}
@@ -33,7 +41,7 @@ export function FormField({ name, label, hint, isHalfWidth, style, children }) {
       error={fieldState.error?.message}
       style={[isHalfWidth && styles.halfWidth, style]}
     >
-      {children({ value, onChange, onBlur, hasError: fieldState.invalid })}
+      {children({ value, onChange: changeValue, onBlur, hasError: fieldState.invalid })}
     </FieldFrame>
   );
 }

@@ -3,5 +3,6 @@ export { DateTimeButton } from './DateTimeButton';
 export { ClearableDateTimeButton, DateTimeField } from './DateTimeField';
 export { FieldRow, FormField } from './FormField';
 export { FormScreen } from './FormScreen';
+export { SelectButton } from './SelectButton';
 export { TextField } from './TextField';
 export { useZodForm } from './useZodForm';

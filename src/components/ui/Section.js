@@ -16,7 +16,7 @@ export function Section({ title, icon, action, children }) {
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
-        {action && <LinkButton {...action} style={styles.action} />}
+        {action && <LinkButton {...action} isInHeader />}
       </Row>
       {children}
     </Column>
@@ -41,6 +41,4 @@ const createStyles = ({ spacing }) =>
     section: { marginTop: spacing.xs },
     header: { paddingHorizontal: spacing.xs },
     title: { flex: 1 },
-    // The touch target extends into the gaps above and below the heading.
-    action: { marginVertical: -spacing.md },
   });
