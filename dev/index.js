@@ -11,10 +11,13 @@ import { createDevServices } from './createDevServices';
 import { DevPanel } from './panel/DevPanel';
 import { loadSample } from './sample/sample.api';
 
+const DELIVERY_INTERVAL_MS = 1000;
+
 async function startPreview() {
   const services = await createDevServices();
   const store = createStore(services);
   registerNotificationHandler(services, store);
+  setInterval(services.notifications.deliverDueTriggers, DELIVERY_INTERVAL_MS);
   globalThis.devServices = services;
 
   const sampleName = new URLSearchParams(window.location.search).get('sample');

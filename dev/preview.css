@@ -29,7 +29,8 @@ aside {
     position: fixed;
     top: 50%;
     left: calc(50% + 32px);
-    display: grid;
+    display: flex;
+    flex-direction: column;
     gap: 12px;
     width: 358px;
     max-height: min(844px, 100vh - 32px);
@@ -42,11 +43,42 @@ aside {
   }
 
   aside section {
-    display: grid;
-    gap: 8px;
-    padding: 16px;
+    display: flex;
+    flex-direction: column;
+    gap: 6px;
+    padding: 12px 16px;
     border-radius: 16px;
     background: #fff;
+  }
+
+  /* Takes the height that the other sections leave, and scrolls its list. */
+  aside .reminders:has(li) {
+    min-height: 180px;
+  }
+
+  aside ul {
+    margin: 0;
+    padding: 0;
+    overflow-y: auto;
+    list-style: none;
+  }
+
+  aside li {
+    padding: 8px 0;
+    border-top: 1px solid #e5e7eb;
+    overflow-wrap: anywhere;
+    white-space: pre-line;
+  }
+
+  aside li small {
+    display: block;
+    color: #59616e;
+  }
+
+  aside li button {
+    margin: 6px 6px 0 0;
+    padding: 3px 6px;
+    font-size: 13px;
   }
 
   aside h2,
@@ -56,6 +88,7 @@ aside {
   }
 
   aside button,
+  aside select,
   aside textarea {
     padding: 6px 10px;
     border: 1px solid #858d9a;

@@ -1,6 +1,8 @@
 import { useState, useSyncExternalStore } from 'react';
 
 import { loadSample } from '../sample/sample.api';
+import { PermissionsSection } from './PermissionsSection';
+import { RemindersSection } from './RemindersSection';
 
 function SampleSection({ store }) {
   const [message, setMessage] = useState('');
@@ -16,20 +18,6 @@ function SampleSection({ store }) {
       <button onClick={loadHousehold}>Load the sample household</button>
       {message && <p role="status">{message}</p>}
     </section>
-  );
-}
-
-function PermissionCheckbox({ label, onChange }) {
-  function changePermission({ target }) {
-    onChange(target.checked);
-    // On a phone, a permission changes in the system settings and the app then regains focus.
-    document.dispatchEvent(new Event('visibilitychange'));
-  }
-
-  return (
-    <label>
-      <input type="checkbox" defaultChecked onChange={changePermission} /> {label}
-    </label>
   );
 }
 
@@ -49,21 +37,12 @@ function ClipboardSection({ clipboard }) {
 }
 
 export function DevPanel({ services, store }) {
-  const { clipboard, imagePicker } = services;
+  const { clipboard, imagePicker, notifications } = services;
   return (
     <>
       <SampleSection store={store} />
-      <section>
-        <h2>Permissions</h2>
-        <PermissionCheckbox
-          label="Allow the camera"
-          onChange={(isAllowed) => imagePicker.setSourceAllowed('camera', isAllowed)}
-        />
-        <PermissionCheckbox
-          label="Allow the photo library"
-          onChange={(isAllowed) => imagePicker.setSourceAllowed('library', isAllowed)}
-        />
-      </section>
+      <PermissionsSection imagePicker={imagePicker} notifications={notifications} />
+      <RemindersSection notifications={notifications} />
       <ClipboardSection clipboard={clipboard} />
     </>
   );
