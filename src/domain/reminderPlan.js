@@ -3,55 +3,54 @@
 import { groupBy, sortBy } from './collections';
 import { getMissedDeadline } from './doseEvent';
 import { groupUnansweredDoses } from './reminderDoses';
-import { addMinutes, DAY_MINUTES, getLaterValue, toInstant, toLocalDateTime } from './time';
+import { addMinutes, DAY_MINUTES, toInstant, toLocalDateTime } from './time';
 
 export const FOLLOW_UP_MINUTES = 30;
 
-function createReminder(kind, instant, doses) {
-  const [{ medicine, scheduledLocalDateTime }] = doses;
+function getReminderId({ kind, instant, doses: [{ medicine, scheduledLocalDateTime }] }) {
   const id = `${kind}/${medicine.profileId}/${scheduledLocalDateTime}`;
   // The doses of one group can be snoozed separately and repeatedly.
-  return { id: kind === 'snooze' ? `${id}/${instant}` : id, kind, instant, doses };
+  return kind === 'snooze' ? `${id}/${instant}` : id;
 }
 
-// Asking for a dose once the medicine's next one is due would prompt a double dose.
-function isSuperseded({ nextLocalDateTime }, localDateTime) {
-  return nextLocalDateTime !== null && nextLocalDateTime <= localDateTime;
+/** Asking for a dose once the medicine's next one is due would prompt a double dose. */
+function excludeSupersededDoses(doses, instant) {
+  const localDateTime = toLocalDateTime(instant);
+  return doses.filter((dose) => !dose.nextLocalDateTime || dose.nextLocalDateTime > localDateTime);
 }
 
-function isSnoozed({ snoozedUntil }, instant) {
-  return snoozedUntil !== null && snoozedUntil >= instant;
+function excludeSnoozedDoses(doses, instant) {
+  return doses.filter((dose) => !dose.snoozedUntil || dose.snoozedUntil < instant);
 }
 
-function listGroupReminders(doses, { now, followUpRemindersOn }) {
-  const scheduledAt = toInstant(doses[0].scheduledLocalDateTime);
+function listGroupReminders(groupDoses, { now, followUpRemindersOn }) {
+  const scheduledAt = toInstant(groupDoses[0].scheduledLocalDateTime);
   if (getMissedDeadline(scheduledAt) <= now) {
     return [];
   }
+  const doses = excludeSupersededDoses(groupDoses, now);
+  const reminders = [
+    { kind: 'dose', instant: scheduledAt, doses: excludeSnoozedDoses(doses, scheduledAt) },
+  ];
 
-  const reminders = [];
-  function addReminder(kind, instant, deliveryInstant) {
-    const localDateTime = toLocalDateTime(deliveryInstant);
-    const includedDoses = doses.filter(
-      (dose) => !isSnoozed(dose, instant) && !isSuperseded(dose, localDateTime),
-    );
-    if (includedDoses.length > 0) {
-      reminders.push(createReminder(kind, instant, includedDoses));
-    }
-  }
-
-  addReminder('dose', scheduledAt, now);
-
-  const followUpAt = addMinutes(scheduledAt, FOLLOW_UP_MINUTES);
   if (followUpRemindersOn && scheduledAt <= addMinutes(now, DAY_MINUTES)) {
-    addReminder('followUp', followUpAt, getLaterValue(followUpAt, now));
+    const instant = addMinutes(scheduledAt, FOLLOW_UP_MINUTES);
+    const currentDoses = excludeSupersededDoses(doses, instant);
+    reminders.push({
+      kind: 'followUp',
+      instant,
+      doses: excludeSnoozedDoses(currentDoses, instant),
+    });
   }
 
   const snoozedDoses = doses.filter((dose) => dose.snoozedUntil);
   for (const [instant, group] of groupBy(snoozedDoses, (dose) => dose.snoozedUntil)) {
-    reminders.push(createReminder('snooze', instant, group));
+    reminders.push({ kind: 'snooze', instant, doses: excludeSupersededDoses(group, instant) });
   }
-  return reminders;
+
+  return reminders
+    .filter((reminder) => reminder.doses.length > 0)
+    .map((reminder) => ({ id: getReminderId(reminder), ...reminder }));
 }
 
 /**

@@ -1,9 +1,9 @@
 // Runs without React when the app is closed.
-import { getDoseDate, isRecordedDose } from '../../domain/doseEvent';
+import { isRecordedDose } from '../../domain/doseEvent';
 import { getWarningTitle } from '../../domain/doseWarnings';
 import { createFormatter } from '../../domain/formatter';
+import { isActionExpired } from '../../domain/reminderActions';
 import { createActionNotice } from '../../domain/reminderNotifications';
-import { toLocalDate } from '../../domain/time';
 import { dosesApi } from '../doses/doses.api';
 import { remindersApi } from './reminders.api';
 import { setPressedNotification } from './reminders.slice';
@@ -14,12 +14,6 @@ const ACTIONS = {
   skip: { endpoint: dosesApi.endpoints.markDosesSkipped, outcome: 'recorded as skipped' },
   snooze: { endpoint: remindersApi.endpoints.snoozeDoses, outcome: 'snoozed' },
 };
-
-// An earlier day's notification looks like today's, so its buttons must not record anything.
-function isActionExpired(actionId, doseEvent) {
-  const isToday = getDoseDate(doseEvent) === toLocalDate(new Date());
-  return doseEvent.status === 'missed' && (actionId === 'snooze' || !isToday);
-}
 
 /** Resolves with `{ title, doseEvents }` for the doses that it left unchanged, or with null. */
 async function applyAction(dispatch, actionId, target) {
@@ -34,8 +28,9 @@ async function applyAction(dispatch, actionId, target) {
     }),
   ).unwrap();
 
+  const now = new Date().toISOString();
   const doseEvents = targetDoses.filter((dose) => !isRecordedDose(dose));
-  const expiredDoses = doseEvents.filter((dose) => isActionExpired(actionId, dose));
+  const expiredDoses = doseEvents.filter((dose) => isActionExpired(actionId, dose, now));
   const doseEventIds = doseEvents
     .filter((dose) => !expiredDoses.includes(dose))
     .map((dose) => dose.id);

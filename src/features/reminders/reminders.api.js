@@ -1,11 +1,9 @@
 import { listTargetDoses, snoozePendingDoses } from '../../db/reminderRepository';
-import { SNOOZE_MINUTES } from '../../domain/reminderActions';
-import { addMinutes } from '../../domain/time';
+import { getSnoozeEnd } from '../../domain/reminderActions';
 import { baseApi, createQueryFn } from '../../store/baseApi';
 
 function snoozeDoses({ database, now }, { doseEventIds }) {
-  const snoozedUntil = addMinutes(now, SNOOZE_MINUTES);
-  return snoozePendingDoses(database, doseEventIds, { now, snoozedUntil });
+  return snoozePendingDoses(database, doseEventIds, { now, snoozedUntil: getSnoozeEnd(now) });
 }
 
 export const remindersApi = baseApi.injectEndpoints({
