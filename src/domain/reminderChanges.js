@@ -1,13 +1,11 @@
 import { indexById } from './collections';
 import { isRecordedDose } from './doseEvent';
-import { createReminderTrigger, createRenewalTrigger } from './reminderNotifications';
+import {
+  createReminderTrigger,
+  createRenewalTrigger,
+  getInstructionKey,
+} from './reminderNotifications';
 import { planReminders } from './reminderPlan';
-
-/** Returns a predicate that is true for a notification equal to one of `notifications`. */
-function createEqualityPredicate(notifications) {
-  const serializedNotifications = new Set(notifications.map((item) => JSON.stringify(item)));
-  return (notification) => serializedNotifications.has(JSON.stringify(notification));
-}
 
 function hasUnrecordedDose({ medicineIds, scheduledLocalDateTime }, { medicines, doseEvents }) {
   const recordedMedicineIds = doseEvents
@@ -18,7 +16,7 @@ function hasUnrecordedDose({ medicineIds, scheduledLocalDateTime }, { medicines,
 }
 
 function listOutdatedNotifications(displayedNotifications, elapsedTriggers, records) {
-  const isStillAccurate = createEqualityPredicate(elapsedTriggers);
+  const currentKeys = new Set(elapsedTriggers.map(getInstructionKey));
   return displayedNotifications.filter((notification) => {
     switch (notification.kind) {
       case 'test':
@@ -27,7 +25,7 @@ function listOutdatedNotifications(displayedNotifications, elapsedTriggers, reco
         return !hasUnrecordedDose(notification.target, records);
       default:
         // A reminder that still listed a recorded dose or an old amount could cause a wrong dose.
-        return !isStillAccurate(notification);
+        return !currentKeys.has(getInstructionKey(notification));
     }
   });
 }
@@ -63,10 +61,10 @@ export function planReminderChanges(
   ].filter(Boolean);
 
   const triggersById = indexById(triggers);
-  const isStored = createEqualityPredicate(storedTriggers);
+  const storedJson = new Set(storedTriggers.map((trigger) => JSON.stringify(trigger)));
   return {
     triggers,
-    changedTriggers: triggers.filter((trigger) => !isStored(trigger)),
+    changedTriggers: triggers.filter((trigger) => !storedJson.has(JSON.stringify(trigger))),
     obsoleteTriggerIds: storedIds.filter((id) => !triggersById.has(id)),
     outdatedNotificationIds: listOutdatedNotifications(
       displayedNotifications,

@@ -34,17 +34,30 @@ export function createReminderTrigger({ id, kind, instant, doses }, { formatter,
     medicineCount: doses.length,
     time: formatter.formatTimePart(scheduledLocalDateTime),
   });
-  const details = hasDetails ? doses.map((dose) => describeDose(dose, formatter)) : [];
+  const detailedDoses = hasDetails ? doses : [];
   const medicineIds = doses.map((dose) => dose.medicine.id);
   return {
     id,
     kind,
     title,
-    body: [summary, ...details].join('\n'),
+    body: [summary, ...detailedDoses.map((dose) => describeDose(dose, formatter))].join('\n'),
     timestamp: Date.parse(instant),
     hasActions: true,
     target: { profileId, profileName, scheduledLocalDateTime, medicineIds },
+    shownAmounts: detailedDoses.map(({ strength, amount, doseUnit }) => [
+      strength,
+      amount,
+      doseUnit,
+    ]),
   };
+}
+
+/**
+ * Equal for two reminders that ask for the same doses and amounts. It omits the text and the
+ * timestamp, which change with the clock format and the time zone.
+ */
+export function getInstructionKey({ id, target, shownAmounts }) {
+  return JSON.stringify([id, target?.medicineIds, shownAmounts]);
 }
 
 export function createRenewalTrigger(instant) {

@@ -73,6 +73,19 @@ describe('after a change', () => {
     expect(app.listTriggers()[0].body).toBe('1 medicine due at 08:00, not recorded yet');
   });
 
+  it('a new amount clears the notification that shows the old one', async () => {
+    const app = await createReminderApp({ settings: { reminderDetailsOn: true } });
+    await app.deliverTriggersAt('2027-01-12T08:00');
+
+    await app.runMutation(saveMedicine, {
+      medicineId: 'metformin',
+      fields: { doseAmount: 2 },
+      schedules: [buildSchedule()],
+    });
+
+    expect(app.listDisplayed()).toEqual([]);
+  });
+
   it('a new time zone keeps the wall-clock time', async () => {
     const app = await createReminderApp();
 
@@ -111,6 +124,15 @@ describe('delivery', () => {
     await app.store.dispatch(syncReminders());
 
     expect(app.listTriggers()[0].id).toBe('dose/sam/2027-01-12T08:00');
+  });
+
+  it('keeps a reminder on display that was scheduled in another time zone', async () => {
+    const app = await createReminderApp();
+
+    setTimeZone('Europe/Paris');
+    await app.deliverTriggersAt('2027-01-12T09:00');
+
+    expect(app.listDisplayed()).toMatchObject([{ body: '1 medicine due at 08:00' }]);
   });
 
   it('does not repeat a reminder that was dismissed', async () => {
