@@ -127,7 +127,7 @@ describe('delivery', () => {
   });
 
   it('keeps a reminder on display that was scheduled in another time zone', async () => {
-    const app = await createReminderApp();
+    const app = await createReminderApp({ settings: { followUpRemindersOn: false } });
 
     setTimeZone('Europe/Paris');
     await app.deliverTriggersAt('2027-01-12T09:00');
