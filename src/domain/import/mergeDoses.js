@@ -1,0 +1,59 @@
+import { sortBy } from '../collections';
+import { getDoseDate, getMissedDeadline, getPrescribedFields, isExtraDose } from '../doseEvent';
+import { planDoseReconciliation } from '../doseReconciliation';
+import { hasChangedFields } from '../records';
+import { isAutomaticDose } from './precedence';
+import { findPlannedDose, listSupersededMatches } from './supersededDoses';
+
+/** Gives the older side's automatic dose the new amount, if it was not yet missed at the edit. */
+function applyRegimen({ dose, side }, { regimen, newerSide }) {
+  const isAffected =
+    newerSide !== null &&
+    side !== newerSide &&
+    isAutomaticDose(dose) &&
+    getMissedDeadline(dose.scheduledAt) > regimen.updatedAt;
+  const plannedDose = isAffected && findPlannedDose(regimen, dose);
+  if (!plannedDose) {
+    return dose;
+  }
+  const prescribedFields = getPrescribedFields(regimen, plannedDose);
+  return hasChangedFields(dose, prescribedFields) ? { ...dose, ...prescribedFields } : dose;
+}
+
+/** Returns the new doses that the app would not keep: future ones, and those reconciliation deletes. */
+function listUnstorableMatches(matches, medicine, today) {
+  const currentMatches = matches.filter(
+    ({ dose }) => dose.status === 'pending' || getDoseDate(dose) >= today,
+  );
+  const currentDoses = currentMatches.map((match) => match.dose);
+  const dosesToDelete = new Set(
+    planDoseReconciliation(medicine, currentDoses, today).dosesToDelete,
+  );
+  const isFutureDose = (dose) => isAutomaticDose(dose) && getDoseDate(dose) > today;
+  return currentMatches.filter(
+    ({ stored, dose }) => !stored && (dosesToDelete.has(dose) || isFutureDose(dose)),
+  );
+}
+
+/**
+ * Returns `{ stored, imported, merged }` for each of one medicine's matches. `merged` is the dose to
+ * store: the `stored` object itself when nothing changes, and undefined when the dose is dropped.
+ */
+export function mergeDoses(matches, medicineMerge, today) {
+  const scheduledMatches = sortBy(
+    matches.filter((match) => !isExtraDose(match.dose)),
+    (match) => match.dose.scheduledLocalDateTime,
+  );
+  const supersededMatches = new Set(listSupersededMatches(scheduledMatches, medicineMerge));
+  const remainingMatches = scheduledMatches.filter((match) => !supersededMatches.has(match));
+  const droppedMatches = new Set([
+    ...supersededMatches,
+    ...listUnstorableMatches(remainingMatches, medicineMerge.medicine, today),
+  ]);
+
+  return matches.map((match) => ({
+    stored: match.stored,
+    imported: match.imported,
+    merged: droppedMatches.has(match) ? undefined : applyRegimen(match, medicineMerge),
+  }));
+}
