@@ -1,7 +1,7 @@
 import { downloadFile } from './downloadFile';
 
 function createFileHandle(blob) {
-  return { byteCount: blob.size, readText: () => blob.text() };
+  return { byteCount: blob.size, readText: () => blob.text(), release: () => {} };
 }
 
 export const browserFiles = {

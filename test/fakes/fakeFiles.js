@@ -3,7 +3,11 @@ export function createFakeFiles() {
   let fileHandle = null;
   return {
     saveTextFile: jest.fn(async ({ text }) => {
-      fileHandle = { byteCount: Buffer.byteLength(text), readText: async () => text };
+      fileHandle = {
+        byteCount: Buffer.byteLength(text),
+        readText: async () => text,
+        release: jest.fn(),
+      };
       return fileHandle;
     }),
     pickFile: jest.fn(async () => fileHandle),
