@@ -52,6 +52,13 @@ module.exports = defineConfig([
     rules: {
       curly: 'error',
       eqeqeq: 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+        },
+      ],
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',

@@ -1,3 +1,4 @@
+import { preventNumberBreaks } from '../domain/text';
 import { Text } from './ui';
 
 /** For a ListRow's title: the name, then the strength in a lighter style. */
@@ -5,7 +6,7 @@ export function MedicineName({ name, strength }) {
   return (
     <>
       {name}
-      {Boolean(strength) && <Text color="textMuted"> {strength}</Text>}
+      {Boolean(strength) && <Text color="textMuted"> {preventNumberBreaks(strength)}</Text>}
     </>
   );
 }

@@ -94,14 +94,14 @@ export async function markDosesMissedThrough(database, instant) {
   );
 }
 
-/** Deletes the doses dated after `date` that no user changed and that generation creates again. */
-export async function deleteAutomaticDosesAfter(database, date) {
+/** Deletes the doses from startDate on that no user changed and that generation creates again. */
+export async function deleteAutomaticDosesFrom(database, medicineIds, startDate) {
   await database.runAsync(
     `DELETE FROM doseEvents
-     WHERE medicineId IN (SELECT id FROM medicines) AND scheduledLocalDateTime > ?
+     WHERE medicineId IN ${JSON_LIST} AND scheduledLocalDateTime >= ?
        AND status IN ('pending', 'missed') AND updatedAt IS NULL
        AND scheduledLocalDateTime >=
          (SELECT scheduleEffectiveFrom FROM medicines WHERE medicines.id = medicineId)`,
-    [getEndOfDay(date)],
+    [JSON.stringify(medicineIds), getStartOfDay(startDate)],
   );
 }

@@ -32,6 +32,12 @@ export function isDoseEditable(doseEvent, now) {
   return getElapsedMinutes(doseEvent.scheduledAt ?? doseEvent.takenAt, now) <= EDIT_WINDOW_MINUTES;
 }
 
+/** True when one tap, on a row or a notification, may answer the dose without opening it. */
+export function canAnswerDirectly(doseEvent, today) {
+  const { status } = doseEvent;
+  return status === 'pending' || (status === 'missed' && getDoseDate(doseEvent) === today);
+}
+
 export function canReturnToPending(doseEvent, medicine, now) {
   return (
     isMedicineActive(medicine) &&

@@ -6,10 +6,10 @@ function describeCycle({ cycleActiveDays, cycleInactiveDays }) {
   if (cycleActiveDays === 1) {
     return `every ${cycleInactiveDays + 1} days`;
   }
-  return `${formatCount(cycleActiveDays, 'day')} on, ${formatCount(cycleInactiveDays, 'day')} off`;
+  return `for ${formatCount(cycleActiveDays, 'day')} on, ${formatCount(cycleInactiveDays, 'day')} off`;
 }
 
-/** "every day", "every Monday and Friday", "every 3 days" or "21 days on, 7 days off". */
+/** "every day", "every Monday and Friday", "every 3 days" or "for 21 days on, 7 days off". */
 function describeFrequency(schedule, formatter) {
   const isEveryWeekday = schedule.daysOfWeek.length === ISO_WEEKDAYS.length;
   const weekdays = formatList(schedule.daysOfWeek.map(formatter.formatIsoWeekday));

@@ -17,6 +17,11 @@ export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Keeps a number on one line with the words beside it, as in "500 mg" or "Taken 08:04". */
+export function preventNumberBreaks(text) {
+  return text.replace(/(\d) | (?=\d)/g, '$1\u00a0');
+}
+
 /** "1 dose", "2 doses". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;

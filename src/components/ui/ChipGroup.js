@@ -3,13 +3,15 @@ import { StyleSheet } from 'react-native';
 import { Chip } from './Chip';
 import { Row } from './Layout';
 
+// The share of the row that one gap takes on the narrowest screen.
+const GAP_PERCENT = 3.2;
+
 /**
  * A single choice among `options`, each `{ value, label, icon? }`. The chips fill rows of
  * `columnCount`, and wrap sooner when their labels need more width.
  */
 export function ChipGroup({ label, options, value, onChange, columnCount = options.length }) {
-  // 88% rather than 100% leaves room for the gaps.
-  const minWidth = `${88 / columnCount}%`;
+  const minWidth = `${(100 - GAP_PERCENT * (columnCount - 1)) / columnCount}%`;
   return (
     <Row role="radiogroup" aria-label={label} isWrapping>
       {options.map((option) => (

@@ -11,7 +11,7 @@ export function StatTile({ icon, tone, label, value, ...props }) {
   const styles = useStyles(createStyles);
   return (
     <Card accessible role="group" aria-label={`${label}: ${value}`} style={styles.tile} {...props}>
-      <IconSquare icon={icon} tone={tone} />
+      <IconSquare icon={icon} tone={tone} size={40} />
       <Column style={styles.text}>
         <Text variant="overline" color="textMuted">
           {label}
@@ -31,6 +31,7 @@ const createStyles = ({ spacing }) =>
       alignSelf: 'stretch',
       flexDirection: 'row',
       alignItems: 'center',
+      gap: spacing.sm,
       padding: spacing.md,
     },
     text: { flexShrink: 1 },

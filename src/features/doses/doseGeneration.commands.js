@@ -1,5 +1,5 @@
 import {
-  deleteAutomaticDosesAfter,
+  deleteAutomaticDosesFrom,
   findNextPendingInstant,
   listCurrentDoseEvents,
   listPendingDoseEvents,
@@ -25,14 +25,19 @@ export async function generateDoseEvents({ database, services, now }) {
   const today = toLocalDate(now);
   const medicines = await listMedicinesToGenerate(database, today);
 
-  // The date moves backwards after travel to the west or a clock correction.
-  if (medicines.some((medicine) => medicine.generatedThroughDate > today)) {
-    await deleteAutomaticDosesAfter(database, today);
+  // After travel to the west or a clock correction the date moves back: generate again from today.
+  const isAhead = (medicine) => medicine.generatedThroughDate > today;
+  if (medicines.some(isAhead)) {
+    await deleteAutomaticDosesFrom(
+      database,
+      medicines.filter(isAhead).map(({ id }) => id),
+      today,
+    );
   }
 
   const doseEvents = medicines.flatMap((medicine) => {
-    const period = { startDate: addDays(medicine.generatedThroughDate, 1), endDate: today };
-    return listPlannedDoses(medicine, period).map((plannedDose) =>
+    const startDate = isAhead(medicine) ? today : addDays(medicine.generatedThroughDate, 1);
+    return listPlannedDoses(medicine, { startDate, endDate: today }).map((plannedDose) =>
       createPendingDose(services.createId(), medicine, plannedDose),
     );
   });

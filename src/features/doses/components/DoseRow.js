@@ -4,9 +4,14 @@ import { MedicineRow } from '../../../components/MedicineRow';
 import { IconButton, Text } from '../../../components/ui';
 import { useToday } from '../../../contexts/ClockContext';
 import { useFormatter } from '../../../contexts/FormatterContext';
-import { getDoseDate, getDoseLocalDateTime, isExtraDose } from '../../../domain/doseEvent';
+import {
+  canAnswerDirectly,
+  getDoseDate,
+  getDoseLocalDateTime,
+  isExtraDose,
+} from '../../../domain/doseEvent';
 import { formatMedicineName, isExpired } from '../../../domain/medicine';
-import { joinDetails } from '../../../domain/text';
+import { joinDetails, preventNumberBreaks } from '../../../domain/text';
 import { getDatePart } from '../../../domain/time';
 import { DOSE_STATUS_DISPLAY } from '../doseStatuses';
 import { ExpiryNotice } from '../ExpiryNotice';
@@ -32,11 +37,10 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, showsSchedul
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const { status, strength, note } = doseEvent;
-  const isTakenOnTap =
-    status === 'pending' || (status === 'missed' && getDoseDate(doseEvent) === today);
+  const isTakenOnTap = canAnswerDirectly(doseEvent, today);
   const fullName = formatMedicineName({ name: medicine.name, strength });
   const amount = formatter.formatDoseAmount(doseEvent.amount, doseEvent.doseUnit);
-  const time = formatter.formatTimePart(getDoseLocalDateTime(doseEvent));
+  const timePhrase = formatter.formatTimePhrase(getDoseLocalDateTime(doseEvent), today);
   const statusText = describeStatus(doseEvent, formatter, today);
   const remark = joinDetails([isTakenOnTap && medicine.usage, note]);
   const expiryText = isTakenOnTap && isExpired(medicine, today) && 'Expired';
@@ -45,7 +49,7 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, showsSchedul
   return (
     <>
       <MedicineRow
-        aria-label={[fullName, `${amount} at ${time}`, statusText, remark, expiryText]
+        aria-label={[fullName, `${amount} ${timePhrase}`, statusText, remark, expiryText]
           .filter(Boolean)
           .join(', ')}
         accessibilityHint={isTakenOnTap ? 'Marks this dose as taken' : 'Opens this dose'}
@@ -58,7 +62,7 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, showsSchedul
           <IconButton
             icon="ellipsis-v"
             iconSize={15}
-            label={`Options for ${fullName} at ${time}`}
+            label={`Options for ${fullName} ${timePhrase}`}
             onPress={openSheet}
           />
         }
@@ -70,7 +74,7 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, showsSchedul
             variant={status === 'pending' ? 'caption' : 'captionStrong'}
             color={DOSE_STATUS_DISPLAY[status].color}
           >
-            {statusText}
+            {preventNumberBreaks(statusText)}
           </Text>
         </Text>
         {remark !== '' && (
