@@ -26,7 +26,7 @@ export function getVitalReadingPage(database, { profileId, metric }, cursor) {
 
 /**
  * Lists `{ metric, lastLocalDateTime }` for every metric, in descending order of its reading count
- * from startDate on. lastLocalDateTime is null for a metric without any reading.
+ * from startDate on. Metrics without any reading come last, with a null lastLocalDateTime.
  */
 export function listMetricUsage(database, profileId, startDate) {
   return database.getAllAsync(
@@ -38,7 +38,7 @@ export function listMetricUsage(database, profileId, startDate) {
        (SELECT count(*) FROM vitalReadings
         WHERE profileId = ?1 AND vitalReadings.metric = metrics.value
           AND measuredLocalDateTime >= ?3) DESC,
-       metrics.key`,
+       lastLocalDateTime IS NULL, metrics.key`,
     [profileId, JSON.stringify(METRIC_NAMES), getStartOfDay(startDate)],
   );
 }

@@ -5,9 +5,9 @@ import { Row, Text } from '../ui';
 /** Each of `items` is `{ label, color }`, where `color` is a colour value from the theme. */
 export function ChartLegend({ items }) {
   return (
-    <Row isWrapping style={styles.legend}>
+    <Row gap={null} isWrapping style={styles.legend}>
       {items.map(({ label, color }) => (
-        <Row key={label} style={styles.item}>
+        <Row key={label} gap={null} style={styles.item}>
           <View style={[styles.swatch, { backgroundColor: color }]} />
           <Text variant="caption" color="textMuted">
             {label}
@@ -19,7 +19,7 @@ export function ChartLegend({ items }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexShrink: 1, columnGap: 16, rowGap: 0 },
+  legend: { flexShrink: 1, columnGap: 16 },
   item: { gap: 6 },
   swatch: { width: 10, height: 10, borderRadius: 5 },
 });

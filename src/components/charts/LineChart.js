@@ -3,13 +3,13 @@ import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
 import { ChartGrid } from './ChartGrid';
 
-function Marker({ point, radius, color }) {
+function HighlightMarker({ point, color }) {
   const { colors } = useTheme();
   return (
     <Circle
       cx={point.x}
       cy={point.y}
-      r={radius}
+      r={5.5}
       fill={color}
       stroke={colors.surface}
       strokeWidth={1.5}
@@ -41,15 +41,15 @@ export function LineChart({ chart, width, height, lineColors, selectedIndex }) {
               d={path}
               fill="none"
               stroke={color}
-              strokeWidth={hasMarkers ? 2.5 : 1.5}
+              strokeWidth={hasMarkers ? 2 : 1.25}
               strokeLinecap="round"
               strokeLinejoin="round"
             />
             {hasMarkers &&
               points.map((point, index) => (
-                <Marker key={index} point={point} radius={3.5} color={color} />
+                <Circle key={index} cx={point.x} cy={point.y} r={3} fill={color} />
               ))}
-            <Marker point={points.at(selectedIndex ?? -1)} radius={5.5} color={color} />
+            <HighlightMarker point={points.at(selectedIndex ?? -1)} color={color} />
           </G>
         );
       })}

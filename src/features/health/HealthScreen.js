@@ -19,6 +19,8 @@ import { useGetHealthOverviewQuery } from './health.api';
 import { OVERVIEW_DAY_COUNT } from './health.commands';
 import { createStyles } from './HealthScreen.style';
 
+const DEFAULT_SUBTITLE = 'Readings and diary';
+
 const SEGMENT_OPTIONS = [
   { value: 'vitals', label: 'Vitals' },
   { value: 'symptoms', label: 'Symptoms' },
@@ -28,11 +30,13 @@ function describeLastReading({ metricUsage }, metric, formatter, today) {
   const { lastLocalDateTime } = metricUsage.find((usage) => usage.metric === metric);
   return lastLocalDateTime
     ? `Last reading ${formatter.formatRelativeDateTime(lastLocalDateTime, today)}`
-    : 'Readings and diary';
+    : DEFAULT_SUBTITLE;
 }
 
 function describeEntryCount({ entryCount }) {
-  return `${formatCount(entryCount, 'diary entry', 'diary entries')} in ${OVERVIEW_DAY_COUNT} days`;
+  return entryCount > 0
+    ? `${formatCount(entryCount, 'diary entry', 'diary entries')} in ${OVERVIEW_DAY_COUNT} days`
+    : DEFAULT_SUBTITLE;
 }
 
 /** Route params: `metric`, which defaults to the one that the profile measures most often. */

@@ -54,7 +54,7 @@ export function VitalFormScreen({ navigation, route }) {
       form={form}
       {...actions}
     >
-      <Card title={reading && VITAL_METRICS[metric].label}>
+      <Card title={reading?.metric === 'bp' && VITAL_METRICS.bp.label}>
         {!reading && (
           <FieldFrame label="Measurement">
             <ChipGroup

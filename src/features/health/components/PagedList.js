@@ -6,6 +6,9 @@ import { QueryContent, useContentStyle } from '../../../components/ui';
 /**
  * A virtualised list of the records of an infinite `query`, which reads the next page near its end.
  * `renderRecord(record, { isFirst, isLast })` includes the space around the record.
+ *
+ * `query` must not come from useFocusedQuery: a write discards the pages of a skipped query, so
+ * editing an old record would lose the scroll position.
  */
 export function PagedList({ label, query, header, emptyState, renderRecord }) {
   const contentStyle = useContentStyle({ hasFloatingButton: true });

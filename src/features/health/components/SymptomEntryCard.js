@@ -30,7 +30,7 @@ export const SymptomEntryCard = memo(function SymptomEntryCard({ entry }) {
       <Card>
         <Row gap="md">
           <IconSquare {...MOOD_ICONS[entry.mood]} isOutlined />
-          <Row isFlexible isSpread isWrapping style={styles.header}>
+          <Row gap={null} isFlexible isSpread isWrapping style={styles.header}>
             <Column style={styles.title}>
               <Text variant="bodyStrong">{dateText}</Text>
               <Text variant="caption" color="textMuted">
@@ -60,6 +60,6 @@ export const SymptomEntryCard = memo(function SymptomEntryCard({ entry }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     entry: { marginBottom: spacing.md },
-    header: { rowGap: 0 },
+    header: { columnGap: spacing.sm },
     title: { flexShrink: 1 },
   });

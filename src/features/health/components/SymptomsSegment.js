@@ -1,5 +1,4 @@
 import { EmptyState } from '../../../components/ui';
-import { useFocusedQuery } from '../../../hooks/useFocusedQuery';
 import { useActiveProfile } from '../../profiles/ActiveProfileContext';
 import { useGetSymptomEntriesInfiniteQuery } from '../health.api';
 import { PagedList } from './PagedList';
@@ -7,7 +6,7 @@ import { SymptomEntryCard } from './SymptomEntryCard';
 
 export function SymptomsSegment({ onAdd }) {
   const profile = useActiveProfile();
-  const query = useFocusedQuery(useGetSymptomEntriesInfiniteQuery, profile.id);
+  const query = useGetSymptomEntriesInfiniteQuery(profile.id);
   return (
     <PagedList
       label="Diary"

@@ -58,7 +58,7 @@ export function TagFields({ suggestedTags }) {
           <Row>
             <TextInput
               aria-label="Another symptom"
-              placeholder="For example itchy"
+              placeholder="Type your own"
               enterKeyHint="done"
               value={value}
               hasError={hasError}

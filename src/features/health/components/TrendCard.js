@@ -31,7 +31,7 @@ function PeriodFigures({ metric, summary, unit }) {
   const styles = useStyles(createStyles);
   const figureProps = { unit, style: styles.periodFigure };
   return (
-    <Row isWrapping style={styles.periodFigures}>
+    <Row gap={null} isWrapping style={styles.periodFigures}>
       <VitalFigure label="Lowest" values={summary.lowest} {...figureProps} />
       <VitalFigure label="Highest" values={summary.highest} {...figureProps} />
       {metric === 'bp' && (
@@ -81,7 +81,12 @@ export function TrendCard({ trend, dayCount, onChangeDayCount }) {
               unit={unit}
               hasUnitLabel
             />
-            <VitalFigure label="Average" values={summary.average} unit={unit} />
+            <VitalFigure
+              label="Average"
+              values={summary.average}
+              unit={unit}
+              style={styles.average}
+            />
           </Row>
           <VitalChart
             trend={trend}
@@ -102,7 +107,9 @@ export function TrendCard({ trend, dayCount, onChangeDayCount }) {
 const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     headline: { alignItems: 'flex-end' },
-    emptyPeriod: { minHeight: 250, alignItems: 'center', justifyContent: 'center' },
+    average: { alignItems: 'flex-end' },
+    // As tall as the headline, chart and legend that it replaces, so the period chips do not move.
+    emptyPeriod: { minHeight: 282, alignItems: 'center', justifyContent: 'center' },
     periodFigures: {
       alignItems: 'flex-start',
       rowGap: spacing.md,
@@ -111,5 +118,5 @@ const createStyles = ({ colors, spacing }) =>
       borderTopWidth: 1,
       borderTopColor: colors.separator,
     },
-    periodFigure: { flexGrow: 1, minWidth: '48%' },
+    periodFigure: { minWidth: '50%' },
   });

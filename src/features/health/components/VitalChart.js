@@ -62,11 +62,9 @@ export function VitalChart({ trend, unit, selectedIndex, onSelect }) {
           />
         )}
       </View>
-      {chart.lines.length > 1 && (
-        <ChartLegend
-          items={chart.lines.map(({ label }, index) => ({ label, color: lineColors[index] }))}
-        />
-      )}
+      <ChartLegend
+        items={chart.lines.map(({ label }, index) => ({ label, color: lineColors[index] }))}
+      />
     </>
   );
 }

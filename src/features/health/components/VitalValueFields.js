@@ -42,30 +42,39 @@ export function VitalValueFields({ metric }) {
   }
 
   const inputProps = {
-    hint: `In ${unit.label}`,
     inputMode: unit.fractionDigits === 0 ? 'numeric' : 'decimal',
-    isHalfWidth: true,
     style: styles.input,
   };
 
   return (
     <>
-      <FieldRow>
-        <TextField
-          name="value1"
-          label={series[0].label}
-          {...inputProps}
-          {...(metric === 'bp' && { onChangeText: changeSystolicText })}
-        />
-        {metric === 'bp' && (
+      {metric === 'bp' ? (
+        <FieldRow>
+          <TextField
+            name="value1"
+            label={series[0].label}
+            hint={`Upper, in ${unit.label}`}
+            onChangeText={changeSystolicText}
+            isHalfWidth
+            {...inputProps}
+          />
           <TextField
             ref={diastolicInputRef}
             name="value2"
             label={series[1].label}
+            hint={`Lower, in ${unit.label}`}
+            isHalfWidth
             {...inputProps}
           />
-        )}
-      </FieldRow>
+        </FieldRow>
+      ) : (
+        <TextField
+          name="value1"
+          label={series[0].label}
+          hint={`In ${unit.label}`}
+          {...inputProps}
+        />
+      )}
       {units.length > 1 && <UnitField metric={metric} unit={unit} />}
     </>
   );

@@ -23,7 +23,7 @@ export function VitalsSegment({ metric, onChangeMetric, onAdd }) {
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const period = getPeriod(useToday(), dayCount);
   const trendQuery = useFocusedQuery(useGetVitalTrendQuery, { profileId, metric, period });
-  const listQuery = useFocusedQuery(useGetVitalReadingsInfiniteQuery, { profileId, metric });
+  const listQuery = useGetVitalReadingsInfiniteQuery({ profileId, metric });
   const hasReadings = !listQuery.isError && listQuery.data?.pages[0].records.length > 0;
 
   const header = (
