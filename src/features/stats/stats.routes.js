@@ -1,1 +1,3 @@
-export const statsRoutes = [];
+import { DoseHistoryScreen } from './DoseHistoryScreen';
+
+export const statsRoutes = [{ name: 'DoseHistory', component: DoseHistoryScreen }];
