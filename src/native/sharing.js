@@ -9,7 +9,10 @@ function createSharedFile(fileName) {
   return new File(directory, fileName);
 }
 
-/** Both functions resolve the same way when the user cancels the share sheet. */
+/**
+ * Both functions resolve the same way when the user cancels the share sheet. Android reads
+ * `mimeType`. iOS ignores it and the UTI option, and takes the type from the extension of `fileName`.
+ */
 export const sharing = {
   async shareFile({ uri, fileName, mimeType }) {
     const file = createSharedFile(fileName);
