@@ -1,1 +1,3 @@
-export const reportRoutes = [];
+import { ReportScreen } from './ReportScreen';
+
+export const reportRoutes = [{ name: 'Report', component: ReportScreen }];
