@@ -1,4 +1,4 @@
-import { openApp } from './actions';
+import { openApp, openTab, pressButton } from './actions';
 
 const STABLE_FRAME_COUNT = 10;
 
@@ -31,4 +31,18 @@ export async function openScene(page, scene) {
 export async function setColorScheme(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   await waitUntilStable(page);
+}
+
+/** Returns the scene that follows from pressing buttons on one tab of the sample household. */
+export function createHouseholdScene(name, tabName, buttonNames = []) {
+  return {
+    name,
+    sample: 'household',
+    async prepare(page) {
+      await openTab(page, tabName);
+      for (const buttonName of buttonNames) {
+        await pressButton(page, buttonName);
+      }
+    },
+  };
 }

@@ -40,6 +40,8 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, showsSchedul
   const isTakenOnTap = canAnswerDirectly(doseEvent, today);
   const fullName = formatMedicineName({ name: medicine.name, strength });
   const amount = formatter.formatDoseAmount(doseEvent.amount, doseEvent.doseUnit);
+  const scheduledTime =
+    !isExtraDose(doseEvent) && formatter.formatTimePart(doseEvent.scheduledLocalDateTime);
   const timePhrase = formatter.formatTimePhrase(getDoseLocalDateTime(doseEvent), today);
   const statusText = describeStatus(doseEvent, formatter, today);
   const remark = joinDetails([isTakenOnTap && medicine.usage, note]);
@@ -68,7 +70,7 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, showsSchedul
         }
       >
         <Text variant="caption" color="textMuted">
-          {joinDetails([showsScheduledTime && !isExtraDose(doseEvent) && time, amount])}
+          {joinDetails([showsScheduledTime && scheduledTime, amount])}
           {' · '}
           <Text
             variant={status === 'pending' ? 'caption' : 'captionStrong'}
