@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProgressRing, Text, Touchable } from '../../../components/ui';
+import { useFormatter } from '../../../contexts/FormatterContext';
+import { useStyles } from '../../../contexts/ThemeContext';
+import { countDoseStatuses, getTakenFraction } from '../../../domain/adherence';
+import { groupBy } from '../../../domain/collections';
+import { getDoseDate } from '../../../domain/doseEvent';
+
+const DayRing = memo(function DayRing({ date, progress }) {
+  return (
+    <ProgressRing progress={progress} size={34} strokeWidth={3} trackColor="separator">
+      <Text variant="captionStrong" isCompact>
+        {Number(date.slice(-2))}
+      </Text>
+    </ProgressRing>
+  );
+});
+
+function DayButton({ date, doseEvents, isSelected, onPress }) {
+  const formatter = useFormatter();
+  const styles = useStyles(createStyles);
+  const counts = countDoseStatuses(doseEvents);
+  const summary =
+    counts.scheduledCount > 0
+      ? `${counts.takenCount} of ${counts.scheduledCount} taken`
+      : 'no scheduled doses';
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${formatter.formatWeekdayDate(date)}, ${summary}`}
+      onPress={onPress}
+      style={[styles.day, isSelected && styles.selectedDay]}
+    >
+      <Text
+        variant="smallStrong"
+        color={isSelected ? 'text' : 'textMuted'}
+        numberOfLines={1}
+        isCompact
+      >
+        {formatter.formatShortWeekday(date)}
+      </Text>
+      <DayRing date={date} progress={getTakenFraction(counts)} />
+    </Touchable>
+  );
+}
+
+export function WeekStrip({ dates, selectedDate, doseEvents, onSelect }) {
+  const styles = useStyles(createStyles);
+  const dosesByDate = groupBy(doseEvents, getDoseDate);
+  return (
+    <View role="radiogroup" aria-label="Day" style={styles.strip}>
+      {dates.map((date) => (
+        <DayButton
+          key={date}
+          date={date}
+          doseEvents={dosesByDate.get(date) ?? []}
+          isSelected={date === selectedDate}
+          onPress={() => onSelect(date)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radius, spacing }) =>
+  StyleSheet.create({
+    strip: { flexDirection: 'row' },
+    day: {
+      flex: 1,
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingVertical: 6,
+      borderRadius: radius.button,
+      borderWidth: 1,
+      borderColor: 'transparent',
+    },
+    selectedDay: { borderColor: colors.separator, backgroundColor: colors.surface },
+  });
