@@ -1,1 +1,7 @@
-export const settingsScenes = [];
+import { createHouseholdScene } from '../support/scene';
+
+export const settingsScenes = [
+  createHouseholdScene('settings', 'Settings'),
+  createHouseholdScene('settings-about', 'Settings', [/^About Yarrow/]),
+  createHouseholdScene('settings-erase-dialog', 'Settings', ['Erase all data']),
+];

@@ -1,1 +1,3 @@
-export const settingsRoutes = [];
+import { AboutScreen } from './AboutScreen';
+
+export const settingsRoutes = [{ name: 'About', component: AboutScreen }];
