@@ -49,6 +49,15 @@ export const statsScenes = [
       await selectOption(page, /December.*missed/);
     },
   },
+  {
+    name: 'stats-history-medicine',
+    sample: 'household',
+    async prepare(page) {
+      await openPeriod(page, '90 days');
+      await pressButton(page, /^Doxycycline/);
+      await pressButton(page, 'See all');
+    },
+  },
   { name: 'stats-history-crowded', sample: 'crowded', prepare: openDoseHistory },
   {
     name: 'stats-history-empty',

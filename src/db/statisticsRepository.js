@@ -1,4 +1,4 @@
-// Each statement reads an index range, so its cost does not depend on the length of the history.
+// Each statement reads only the time range of an index that it reports on, never the whole history.
 import { getEndOfDay, getStartOfDay } from '../domain/time';
 import { DOSE_LOCAL_DATE_TIME } from './doseEventRepository';
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { PeriodChips } from '../../components/PeriodChips';
+import { ReportLinkRow } from '../../components/ReportLinkRow';
 import { EmptyState, ListRow, QueryContent, RowGroup, ScrollContent } from '../../components/ui';
 import { useToday } from '../../contexts/ClockContext';
 import { useFormatter } from '../../contexts/FormatterContext';
@@ -52,12 +53,7 @@ export function StatsScreen({ navigation }) {
             subtitle="Every dose, day by day"
             onPress={() => navigation.navigate('DoseHistory')}
           />
-          <ListRow
-            icon="file-medical-alt"
-            title="Report for the doctor"
-            subtitle="PDF or spreadsheet"
-            onPress={() => navigation.navigate('Report')}
-          />
+          <ReportLinkRow />
         </RowGroup>
         {hasScheduledDoses && <FigureDefinitions statistics={statistics} />}
       </>

@@ -96,6 +96,16 @@ it('goes to a date chosen in the picker', async () => {
   expect(screen.getByText('February 2020')).toBeVisible();
 });
 
+it('shows one medicine when opened through its row in the breakdown', async () => {
+  await renderApp(RECORDS);
+  await openTab('Stats');
+  await pressButton(/^Metformin/);
+
+  await pressButton('See all');
+
+  expect(getDay(/ 5 January: 1 of 2 taken · 1 missed$/)).toBeVisible();
+});
+
 it('starts the week on the first weekday of the locale', async () => {
   await openDoseHistory({ locale: { firstIsoWeekday: 7 } });
 

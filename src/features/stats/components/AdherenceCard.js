@@ -7,6 +7,7 @@ import {
   describeUntakenDoses,
   formatAdherence,
 } from '../../../domain/statistics';
+import { preventNumberBreaks } from '../../../domain/text';
 
 // Below this width, at the default font size, the text moves under the ring.
 const MIN_TEXT_WIDTH = 130;
@@ -31,7 +32,7 @@ export function AdherenceCard({ counts }) {
           </Text>
           {adherence !== null && (
             <Text variant="caption" color="onSummary">
-              {describeUntakenDoses(counts)}
+              {preventNumberBreaks(describeUntakenDoses(counts))}
             </Text>
           )}
         </Column>

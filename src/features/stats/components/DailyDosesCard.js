@@ -7,7 +7,7 @@ import { Card, Column, LinkButton, Row, Text } from '../../../components/ui';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { getTakenFraction } from '../../../domain/adherence';
 import { describeDayCounts, getDayCounts } from '../../../domain/statistics';
-import { formatCount } from '../../../domain/text';
+import { formatCount, preventNumberBreaks } from '../../../domain/text';
 
 function describeChart(dailyCounts) {
   const completeDayCount = dailyCounts.filter((counts) => getTakenFraction(counts) === 1).length;
@@ -41,7 +41,7 @@ export function DailyDosesCard({ statistics: { dailyCounts, period } }) {
           />
         </Row>
         <Text variant="caption" color="textMuted">
-          {describeDayCounts(getDayCounts(dailyCounts, date))}
+          {preventNumberBreaks(describeDayCounts(getDayCounts(dailyCounts, date)))}
         </Text>
       </Column>
     </Card>

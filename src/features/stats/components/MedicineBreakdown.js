@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { MedicineRow } from '../../../components/MedicineRow';
 import { ProgressBar, Row, RowGroup, Section, Text } from '../../../components/ui';
 import { calculateAdherence } from '../../../domain/adherence';
-import { formatMedicineName } from '../../../domain/medicine';
 import { describeTakenDoses, formatAdherence } from '../../../domain/statistics';
 import { joinDetails } from '../../../domain/text';
 
@@ -12,11 +11,9 @@ function BreakdownRow({ medicine, counts }) {
   const navigation = useNavigation();
   const adherence = calculateAdherence(counts);
   const details = joinDetails([describeTakenDoses(counts), medicine.archived && 'Archived']);
-  const spokenAdherence = adherence === null ? '' : `${formatAdherence(adherence)}, `;
 
   return (
     <MedicineRow
-      aria-label={`${formatMedicineName(medicine)}, ${spokenAdherence}${details}`}
       medicine={medicine}
       onPress={() => navigation.navigate('MedicineDetail', { medicineId: medicine.id })}
     >
