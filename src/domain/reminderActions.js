@@ -1,4 +1,4 @@
-import { getDoseDate, getMissedDeadline } from './doseEvent';
+import { canAnswerDirectly, getMissedDeadline } from './doseEvent';
 import { addMinutes, toLocalDate } from './time';
 
 const SNOOZE_MINUTES = 10;
@@ -22,5 +22,5 @@ export function isActionExpired(actionId, doseEvent, now) {
     );
   }
   // An earlier day's notification looks like today's, so its buttons must not record anything.
-  return doseEvent.status === 'missed' && getDoseDate(doseEvent) !== toLocalDate(now);
+  return !canAnswerDirectly(doseEvent, toLocalDate(now));
 }

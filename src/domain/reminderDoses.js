@@ -1,6 +1,6 @@
 import { groupBy, sortBy } from './collections';
 import { getDoseDate, getPrescribedFields } from './doseEvent';
-import { isCourseFinished, listFixedSchedules, sortByName } from './medicine';
+import { hasReminders, isCourseFinished, listFixedSchedules, sortByName } from './medicine';
 import { expandSchedule, listPlannedDoses } from './schedule';
 import { addDays, getLaterValue, getPeriod, toLocalDate, toLocalDateTime } from './time';
 
@@ -17,11 +17,11 @@ function listReminderSchedules(medicine) {
 }
 
 // After an edit that takes effect tomorrow, today's doses keep times that no schedule produces.
-function hasReminder(medicine, doseEvent) {
+function isReminderOn(medicine, doseEvent) {
   const plannedDose = expandSchedule(medicine, getPeriod(getDoseDate(doseEvent), 1)).find(
     (dose) => dose.scheduledLocalDateTime === doseEvent.scheduledLocalDateTime,
   );
-  return plannedDose?.remindersOn ?? listReminderSchedules(medicine).length > 0;
+  return plannedDose?.remindersOn ?? hasReminders(medicine);
 }
 
 /** Lists the doses in the period that generation has not stored yet. */
@@ -89,7 +89,7 @@ export function groupUnansweredDoses({ medicines, doseEvents, now, minGroupCount
     const storedDoses = listStoredDoses(medicine).map((dose) => ({
       ...dose,
       medicine,
-      needsReminder: dose.status === 'pending' && hasReminder(medicine, dose),
+      needsReminder: dose.status === 'pending' && isReminderOn(medicine, dose),
     }));
     const upcomingDoses = upcomingDosesByMedicineId.get(medicine.id) ?? [];
     return sortBy([...storedDoses, ...upcomingDoses], (dose) => dose.scheduledLocalDateTime)

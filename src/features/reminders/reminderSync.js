@@ -4,7 +4,7 @@ import { isFulfilled } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 
 import { baseApi } from '../../store/baseApi';
-import { updateReminderStatus } from './reminders.slice';
+import { selectReminderStatus, updateReminderStatus } from './reminders.slice';
 import { applyReminderChanges, loadReminderChanges } from './reminderSync.commands';
 
 const REMINDER_TAGS = ['Profile', 'Medicine', 'DoseEvent', 'Settings'];
@@ -48,12 +48,14 @@ async function runSync(dispatch, extra, options) {
  * `includesTest` adds a test reminder.
  */
 export function syncReminders(options) {
-  return (dispatch, _getState, extra) => {
+  return (dispatch, getState, extra) => {
     const queue = extra.reminderSyncQueue;
     if (!queue.waitingSync) {
       const mergedOptions = {};
       const promise = queue.mutex.runExclusive(async () => {
         queue.waitingSync = null;
+        // A trigger whose rewrite failed can still be listed, and would then look unchanged.
+        mergedOptions.isFullRewrite ||= selectReminderStatus(getState()).hasSyncFailed;
         const isSuccessful = await runSync(dispatch, extra, mergedOptions).catch(() => false);
         dispatch(updateReminderStatus({ hasSyncFailed: !isSuccessful }));
         return isSuccessful;

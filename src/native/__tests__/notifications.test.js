@@ -1,5 +1,9 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import { Linking, Platform } from 'react-native';
 
+import appConfig from '../../../app.json';
 import {
   emitBackgroundEvent,
   emitForegroundEvent,
@@ -226,6 +230,19 @@ if (Platform.OS === 'android') {
       ]);
     });
 
+    it('gives Gradle a repository that holds Notifee’s core library', () => {
+      const [, { android }] = appConfig.expo.plugins.find(
+        ([name]) => name === 'expo-build-properties',
+      );
+
+      const libraryPath = path.resolve(
+        'android/app',
+        android.extraMavenRepos[0],
+        'app/notifee/core',
+      );
+      expect(existsSync(libraryPath)).toBe(true);
+    });
+
     it('uses the monochrome icon', async () => {
       const { notification } = await scheduleTrigger();
 
@@ -240,6 +257,12 @@ if (Platform.OS === 'android') {
       expect(notification.ios).toMatchObject({
         sound: 'default',
         interruptionLevel: 'timeSensitive',
+      });
+    });
+
+    it('has the time-sensitive entitlement', () => {
+      expect(appConfig.expo.ios.entitlements).toMatchObject({
+        'com.apple.developer.usernotifications.time-sensitive': true,
       });
     });
 

@@ -4,6 +4,7 @@ import { baseApi } from '../../../store/baseApi';
 import { cabinetApi } from '../../cabinet/cabinet.api';
 import { dosesApi } from '../../doses/doses.api';
 import { profilesApi } from '../../profiles/profiles.api';
+import { eraseApi } from '../../settings/erase.api';
 import { syncReminders } from '../reminderSync';
 import { createReminderApp } from './createReminderApp';
 
@@ -25,6 +26,7 @@ describe('after a change', () => {
     ['a pause', setMedicinesState, { medicineIds: ['metformin'], state: { paused: true } }],
     ['a medicine deletion', deleteMedicine, 'metformin'],
     ['a profile deletion', profilesApi.endpoints.deleteProfile, 'sam'],
+    ['an erase', eraseApi.endpoints.eraseAllData, undefined],
   ])('%s removes the scheduled and displayed reminders', async (_title, endpoint, argument) => {
     const app = await createReminderApp();
     await app.deliverTriggersAt('2027-01-12T08:00');
@@ -191,6 +193,17 @@ it('keeps the triggers when the records cannot be read', async () => {
 
   expect(isSuccessful).toBe(false);
   expect(app.listTriggers()).toHaveLength(64);
+});
+
+it('rewrites every trigger after a failed sync', async () => {
+  const app = await createReminderApp();
+  const scheduleTriggers = jest.spyOn(app.notifications, 'scheduleTriggers');
+  scheduleTriggers.mockResolvedValueOnce(['renewal']);
+  await app.store.dispatch(syncReminders({ isFullRewrite: true }));
+
+  await app.store.dispatch(syncReminders());
+
+  expect(scheduleTriggers.mock.lastCall[0]).toHaveLength(64);
 });
 
 it('fits a test reminder within the limit', async () => {
