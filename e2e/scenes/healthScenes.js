@@ -98,6 +98,11 @@ export const healthScenes = [
       'Notes (optional)': `${LONG_NOTE}\n${LONG_NOTE}`,
     });
   }),
+  defineHouseholdScene('check-in-form', async (page) => {
+    await openTab(page, 'Today');
+    await selectOption(page, 'Good');
+    await waitForText(page, 'Checked in as');
+  }),
   defineEmptyScene('diary-form-errors', async (page) => {
     await openDiaryForm(page);
     await submitFields(page, { Date: '2027-01-20' });

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { DateTimeField, FormField, FormScreen, TextField } from '../../components/form';
 import { Card, ChipGroup, Text } from '../../components/ui';
 import { useToday } from '../../contexts/ClockContext';
@@ -8,12 +10,7 @@ import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { useActiveProfile } from '../profiles/ActiveProfileContext';
 import { MoodPicker } from './components/MoodPicker';
 import { TagFields } from './components/TagFields';
-import {
-  useDeleteSymptomEntryMutation,
-  useGetSuggestedTagsQuery,
-  useRestoreSymptomEntryMutation,
-  useSaveSymptomEntryMutation,
-} from './health.api';
+import { useGetSuggestedTagsQuery } from './health.api';
 import { useRecordActions } from './useRecordActions';
 import { useSymptomForm } from './useSymptomForm';
 
@@ -47,23 +44,18 @@ function SeverityField() {
 /** Route params: the `entry` to edit, if any, and `isCheckIn` when the check-in just saved it. */
 export function SymptomFormScreen({ navigation, route }) {
   const { entry, isCheckIn } = route.params ?? {};
-  const profile = useActiveProfile();
+  // A notification tap can switch the active profile while this form is open.
+  const [profile] = useState(useActiveProfile());
   const today = useToday();
   const { data: suggestedTags = DEFAULT_TAGS } = useFocusedQuery(
     useGetSuggestedTagsQuery,
     profile.id,
   );
   const form = useSymptomForm(entry, suggestedTags);
-  const [saveRecord] = useSaveSymptomEntryMutation();
-  const [deleteRecord] = useDeleteSymptomEntryMutation();
-  const [restoreRecord] = useRestoreSymptomEntryMutation();
 
-  const actions = useRecordActions({
+  const actions = useRecordActions('symptomEntry', {
     record: entry,
-    noun: 'diary entry',
-    saveRecord,
-    deleteRecord,
-    restoreRecord,
+    profileId: profile.id,
     onClose: navigation.goBack,
   });
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { DateTimeField, FieldRow, FormScreen, TextField } from '../../components/form';
@@ -7,11 +8,6 @@ import { getDisplayUnit, METRIC_NAMES, VITAL_METRICS } from '../../domain/vitals
 import { useSettings } from '../../store/settings.api';
 import { useActiveProfile } from '../profiles/ActiveProfileContext';
 import { VitalValueFields } from './components/VitalValueFields';
-import {
-  useDeleteVitalReadingMutation,
-  useRestoreVitalReadingMutation,
-  useSaveVitalReadingMutation,
-} from './health.api';
 import { METRIC_ICONS } from './healthIcons';
 import { useRecordActions } from './useRecordActions';
 import { useVitalForm } from './useVitalForm';
@@ -25,21 +21,16 @@ const METRIC_OPTIONS = METRIC_NAMES.map((metric) => ({
 /** Route params: the `reading` to edit, or the initial `metric` of a new one. */
 export function VitalFormScreen({ navigation, route }) {
   const { reading } = route.params;
-  const profile = useActiveProfile();
+  // A notification tap can switch the active profile while this form is open.
+  const [profile] = useState(useActiveProfile());
   const settings = useSettings();
   const today = useToday();
   const form = useVitalForm(route.params);
   const metric = useWatch({ control: form.control, name: 'metric' });
-  const [saveRecord] = useSaveVitalReadingMutation();
-  const [deleteRecord] = useDeleteVitalReadingMutation();
-  const [restoreRecord] = useRestoreVitalReadingMutation();
 
-  const actions = useRecordActions({
+  const actions = useRecordActions('vitalReading', {
     record: reading,
-    noun: 'reading',
-    saveRecord,
-    deleteRecord,
-    restoreRecord,
+    profileId: profile.id,
     onClose: () => navigation.popTo('Tabs', { screen: 'Health', params: { metric } }),
   });
 

@@ -36,7 +36,7 @@ function defineRecordMutation({ table, tag, noun }, command, verb) {
   };
 }
 
-const healthApi = baseApi.injectEndpoints({
+export const healthApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getHealthOverview: build.query({
       queryFn: createQueryFn(getHealthOverview),
@@ -80,17 +80,11 @@ const healthApi = baseApi.injectEndpoints({
 });
 
 export const {
-  useDeleteSymptomEntryMutation,
-  useDeleteVitalReadingMutation,
   useGetCheckInQuery,
   useGetHealthOverviewQuery,
   useGetSuggestedTagsQuery,
   useGetSymptomEntriesInfiniteQuery,
   useGetVitalReadingsInfiniteQuery,
   useGetVitalTrendQuery,
-  useRestoreSymptomEntryMutation,
-  useRestoreVitalReadingMutation,
   useSaveCheckInMutation,
-  useSaveSymptomEntryMutation,
-  useSaveVitalReadingMutation,
 } = healthApi;

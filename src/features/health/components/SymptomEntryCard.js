@@ -11,22 +11,13 @@ import { MAX_SEVERITY } from '../../../domain/schemas/symptomEntrySchema';
 import { MOOD_ICONS } from '../healthIcons';
 import { formatDiaryDate } from '../healthText';
 
-function describeEntry({ mood, tags, severity, text }, dateText) {
-  const severityText = severity && `severity ${severity} of ${MAX_SEVERITY}`;
-  return [dateText, MOOD_LABELS[mood], ...tags, severityText, text].filter(Boolean).join(', ');
-}
-
 export const SymptomEntryCard = memo(function SymptomEntryCard({ entry }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const dateText = formatDiaryDate(entry.date, useFormatter(), useToday());
 
   return (
-    <Touchable
-      aria-label={describeEntry(entry, dateText)}
-      onPress={() => navigation.navigate('SymptomForm', { entry })}
-      style={styles.entry}
-    >
+    <Touchable onPress={() => navigation.navigate('SymptomForm', { entry })} style={styles.entry}>
       <Card>
         <Row gap="md">
           <IconSquare {...MOOD_ICONS[entry.mood]} isOutlined />
