@@ -33,12 +33,13 @@ function enlargeText(page) {
 
 function measureHiddenHeight(page) {
   return page.evaluate(() => {
-    const hiddenHeights = [...document.querySelectorAll('body div')]
+    // A dialog is the last div in the body. A sheet hides the screen beneath it with aria-hidden.
+    const topLayer = document.querySelector('body > div:last-of-type');
+    const hiddenHeights = [...topLayer.querySelectorAll('div')]
       .filter((element) => getComputedStyle(element).overflowY === 'auto')
       .filter((element) => !element.closest('[aria-hidden="true"]'))
       .map((element) => element.scrollHeight - element.clientHeight);
-    // The last scroll view is the topmost: a dialog's or a sheet's when one is open.
-    return hiddenHeights.at(-1) ?? 0;
+    return Math.max(0, ...hiddenHeights);
   });
 }
 

@@ -39,7 +39,7 @@ export const todayScenes = [
   {
     name: 'today-earlier-day',
     sample: 'crowded',
-    prepare: (page) => selectOption(page, /^Sunday/),
+    prepare: (page) => selectOption(page, /^Sun 10/),
   },
   { name: 'today-nothing-scheduled', prepare: (page) => addMedicine(page, '2027-01-15') },
   {

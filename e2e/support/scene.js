@@ -41,6 +41,7 @@ export function createHouseholdScene(name, tabName, buttonNames = []) {
     async prepare(page) {
       await openTab(page, tabName);
       for (const buttonName of buttonNames) {
+        await waitUntilStable(page);
         await pressButton(page, buttonName);
       }
     },

@@ -19,7 +19,7 @@ export function capitalizeText(text) {
 
 /** Keeps a number on one line with the words beside it, as in "500 mg" or "Taken 08:04". */
 export function preventNumberBreaks(text) {
-  return text.replace(/(\d) | (?=\d)/g, '$1\u00a0');
+  return text.replace(/(\d) (?!·)|([^·]) (?=\d)/g, '$1$2\u00a0');
 }
 
 /** "1 dose", "2 doses". */

@@ -32,9 +32,9 @@ it.each(['07:00', '21:00'])('shows two pending rows on Today when added at %s', 
   await openTab('Today');
 
   expect(
-    screen.getByRole('button', { name: 'Metformin, 1 tablet at 08:00, Pending' }),
+    screen.getByRole('button', { name: 'Metformin, 1 tablet, Pending, dose at 08:00' }),
   ).toBeVisible();
   expect(
-    screen.getByRole('button', { name: 'Metformin, 1 tablet at 20:00, Pending' }),
+    screen.getByRole('button', { name: 'Metformin, 1 tablet, Pending, dose at 20:00' }),
   ).toBeVisible();
 });

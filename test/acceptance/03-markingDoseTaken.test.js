@@ -7,7 +7,7 @@ import { openTab, pressButton, renderApp, selectOption } from '../renderApp';
 beforeEach(async () => {
   setSystemTime('2027-01-12T08:04');
   await renderApp({ medicines: [buildMedicine()] });
-  await pressButton('Metformin 500 mg, 1 tablet at 08:00, Pending');
+  await pressButton('Metformin 500 mg, 1 tablet, Pending, dose at 08:00');
 });
 
 it('shows the dose as taken at the current time', () => {

@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 it('shows a dose pending for more than 12 hours as missed', () => {
   expect(
-    screen.getByRole('button', { name: 'Metformin 500 mg, 1 tablet at 08:00, Missed' }),
+    screen.getByRole('button', { name: 'Metformin 500 mg, 1 tablet, Missed, dose at 08:00' }),
   ).toBeVisible();
 });
 

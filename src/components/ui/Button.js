@@ -10,6 +10,7 @@ const LABEL_COLORS = {
   secondary: 'text',
   tinted: 'onSummary',
   text: 'brand',
+  warning: 'warning',
   danger: 'onBrand',
   dangerSecondary: 'danger',
 };
@@ -37,7 +38,7 @@ export function Button({ label, icon, variant = 'primary', isBusy = false, style
   );
 }
 
-const createStyles = ({ colors, radius, size, spacing }) => {
+const createStyles = ({ colors, radius, size, spacing, tones }) => {
   const outlined = {
     backgroundColor: colors.surface,
     borderWidth: 1,
@@ -59,6 +60,7 @@ const createStyles = ({ colors, radius, size, spacing }) => {
     secondary: outlined,
     tinted: { backgroundColor: colors.brandTint },
     text: { minHeight: size.touchTarget },
+    warning: { backgroundColor: tones.warning.tint },
     danger: { backgroundColor: colors.danger },
     dangerSecondary: outlined,
   });

@@ -3,15 +3,20 @@ import { useToday } from '../../contexts/ClockContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { isExpired } from '../../domain/medicine';
 
+/** Null unless the medicine has expired. */
+export function describeExpiry(medicine, formatter, today) {
+  return isExpired(medicine, today)
+    ? `Expired on ${formatter.formatDate(medicine.expiryDate, today)}`
+    : null;
+}
+
 export function ExpiryNotice({ medicine }) {
-  const formatter = useFormatter();
-  const today = useToday();
-  if (!isExpired(medicine, today)) {
-    return null;
-  }
+  const expiryText = describeExpiry(medicine, useFormatter(), useToday());
   return (
-    <Text variant="captionStrong" color="danger">
-      Expired on {formatter.formatDate(medicine.expiryDate, today)}
-    </Text>
+    expiryText && (
+      <Text variant="captionStrong" color="danger">
+        {expiryText}
+      </Text>
+    )
   );
 }

@@ -6,27 +6,27 @@ import {
   describeDoseWarning,
   findDoseWarnings,
 } from '../../domain/doseWarnings';
-import { formatCount, formatDuration } from '../../domain/text';
-import { countClockMinutes, DAY_MINUTES, getDatePart, getLaterValue } from '../../domain/time';
+import { formatCount, formatDuration, preventNumberBreaks } from '../../domain/text';
+import { countClockMinutes, countDaysBetween, getDatePart, getLaterValue } from '../../domain/time';
 import { ExpiryNotice } from './ExpiryNotice';
-
-function describeElapsedTime(minutes) {
-  if (minutes === 0) {
-    return 'just now';
-  }
-  const dayCount = Math.floor(minutes / DAY_MINUTES);
-  return `${dayCount < 2 ? formatDuration(minutes) : formatCount(dayCount, 'day')} ago`;
-}
 
 function describeLastDose({ lastTakenAt, lastTakenLocalDateTime }, formatter, now, today) {
   if (!lastTakenAt) {
     return 'No doses logged yet';
   }
-  const when =
-    getDatePart(lastTakenLocalDateTime) === today
+  const date = getDatePart(lastTakenLocalDateTime);
+  const dayCount = countDaysBetween(date, today);
+  if (dayCount > 1) {
+    return `Last taken ${formatter.formatShortDate(date)}, ${dayCount} days ago`;
+  }
+  const time =
+    date === today
       ? formatter.formatTimePart(lastTakenLocalDateTime)
       : formatter.formatRelativeDateTime(lastTakenLocalDateTime, today);
-  return `Last taken ${when}, ${describeElapsedTime(countClockMinutes(lastTakenAt, now))}`;
+  const minuteCount = countClockMinutes(lastTakenAt, now);
+  const elapsedTime =
+    minuteCount === 0 ? 'just now' : `${preventNumberBreaks(formatDuration(minuteCount))} ago`;
+  return `Last taken ${time}, ${elapsedTime}`;
 }
 
 function describeDoseCount(doseCount, maxDoseCount) {

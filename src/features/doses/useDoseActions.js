@@ -21,7 +21,7 @@ const { endpoints } = dosesApi;
 export function useDoseActions() {
   const dispatch = useDispatch();
   const { haptics } = useServices();
-  const { requestConfirmation } = useDialog();
+  const { requestChoice } = useDialog();
   const formatter = useFormatter();
   const today = useToday();
 
@@ -29,11 +29,12 @@ export function useDoseActions() {
     const sentences = warnings.map(
       (warning) => `${describeDoseWarning(warning, formatter, today)}.`,
     );
-    return requestConfirmation({
+    return requestChoice({
       icon: 'exclamation-triangle',
+      tone: 'warning',
       title: getWarningTitle(warnings),
       message: `${formatMedicineName(medicine)}\n${sentences.join(' ')}`,
-      confirmLabel: 'Log it anyway',
+      choices: [{ label: 'Log it anyway', value: true, variant: 'warning' }],
     });
   }
 

@@ -28,17 +28,22 @@ export function TabScreen({ title, subtitle, children }) {
             {title}
           </Text>
         </Column>
-        <Touchable
-          aria-label={`${profile.name}, switch profile`}
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.profileButton}
-        >
-          <ProfileAvatar profile={profile} size={32} />
-          <Text variant="bodyStrong" numberOfLines={1} isCompact style={styles.profileName}>
-            {profile.name}
-          </Text>
-          <Icon name="chevron-down" size={12} />
-        </Touchable>
+        <Column style={styles.profileControl}>
+          <Touchable
+            aria-label={`${profile.name}, switch profile`}
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.profileButton}
+          >
+            <Text variant="bodyStrong" numberOfLines={1} isCompact style={styles.profileName}>
+              {profile.name}
+            </Text>
+            <Icon name="chevron-down" size={12} />
+          </Touchable>
+          {/* Outside the button, so that the initial is not part of its visible label. */}
+          <Column style={styles.avatar}>
+            <ProfileAvatar profile={profile} size={32} />
+          </Column>
+        </Column>
       </Row>
       <Column isFlexible>{children}</Column>
       {isSheetOpen && <ProfileSheet onClose={() => setIsSheetOpen(false)} />}

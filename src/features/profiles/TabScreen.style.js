@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 export const createStyles = ({ colors, radius, size, spacing }) =>
   StyleSheet.create({
     header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+    profileControl: { maxWidth: '48%', justifyContent: 'center' },
+    avatar: { position: 'absolute', left: 6, pointerEvents: 'none' },
     profileButton: {
-      maxWidth: '48%',
       minHeight: size.touchTarget,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,
-      paddingLeft: 5,
+      paddingLeft: size.touchTarget,
       paddingRight: 14,
       borderRadius: radius.full,
       borderWidth: 1,

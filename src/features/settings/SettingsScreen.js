@@ -1,3 +1,4 @@
+import { ReportLinkRow } from '../../components/ReportLinkRow';
 import { LabeledGroup, ListRow, RowGroup, ScrollContent } from '../../components/ui';
 import { useToday } from '../../contexts/ClockContext';
 import { countDaysBetween, toLocalDate } from '../../domain/time';
@@ -78,12 +79,7 @@ export function SettingsScreen({ navigation }) {
               subtitle="From the clipboard or a file"
               onPress={() => navigation.navigate('Import')}
             />
-            <ListRow
-              icon="file-medical-alt"
-              title="Report for the doctor"
-              subtitle="PDF or spreadsheet"
-              onPress={() => navigation.navigate('Report')}
-            />
+            <ReportLinkRow />
           </RowGroup>
         </LabeledGroup>
         <LabeledGroup label="Units">

@@ -10,11 +10,11 @@ import {
   getDoseLocalDateTime,
   isExtraDose,
 } from '../../../domain/doseEvent';
-import { formatMedicineName, isExpired } from '../../../domain/medicine';
+import { formatMedicineName } from '../../../domain/medicine';
 import { joinDetails, preventNumberBreaks } from '../../../domain/text';
 import { getDatePart } from '../../../domain/time';
 import { DOSE_STATUS_DISPLAY } from '../doseStatuses';
-import { ExpiryNotice } from '../ExpiryNotice';
+import { describeExpiry, ExpiryNotice } from '../ExpiryNotice';
 import { useDoseActions } from '../useDoseActions';
 import { DoseSheet } from './DoseSheet';
 import { DoseStatusMark } from './DoseStatusMark';
@@ -45,15 +45,16 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, showsSchedul
   const timePhrase = formatter.formatTimePhrase(getDoseLocalDateTime(doseEvent), today);
   const statusText = describeStatus(doseEvent, formatter, today);
   const remark = joinDetails([isTakenOnTap && medicine.usage, note]);
-  const expiryText = isTakenOnTap && isExpired(medicine, today) && 'Expired';
+  const expiryText = isTakenOnTap && describeExpiry(medicine, formatter, today);
+  const amountText = joinDetails([showsScheduledTime && scheduledTime, amount]);
+  // The visible text in its own order, for voice control, and then the time that the group shows.
+  const labelParts = [fullName, amountText, statusText, remark, expiryText, `dose ${timePhrase}`];
   const openSheet = () => setIsSheetOpen(true);
 
   return (
     <>
       <MedicineRow
-        aria-label={[fullName, `${amount} ${timePhrase}`, statusText, remark, expiryText]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         accessibilityHint={isTakenOnTap ? 'Marks this dose as taken' : 'Opens this dose'}
         medicine={medicine}
         strength={strength}
@@ -70,7 +71,7 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, showsSchedul
         }
       >
         <Text variant="caption" color="textMuted">
-          {joinDetails([showsScheduledTime && scheduledTime, amount])}
+          {amountText}
           {' · '}
           <Text
             variant={status === 'pending' ? 'caption' : 'captionStrong'}

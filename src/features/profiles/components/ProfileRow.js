@@ -45,7 +45,6 @@ export function ProfileRow({ profile, doseEvents, isActive, onSelect, onEdit }) 
       <ListRow
         role="radio"
         aria-checked={isActive}
-        aria-label={[profile.name, summary, ...badges.map(({ label }) => label)].join(', ')}
         leading={<ProfileAvatar profile={profile} />}
         title={profile.name}
         subtitle={summary}

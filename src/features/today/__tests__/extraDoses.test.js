@@ -70,7 +70,7 @@ it('deletes an extra dose from its sheet', async () => {
     doseEvents: [buildExtraDose('2027-01-12T07:00')],
   });
 
-  await pressButton(/at 07:00, Taken/);
+  await pressButton(/Taken.*, dose at 07:00/);
   await pressButton('Delete this dose');
 
   expect((await app.readRecords()).doseEvents).toEqual([]);

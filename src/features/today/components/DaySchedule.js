@@ -11,8 +11,10 @@ import { getTimePart, toLocalDate } from '../../../domain/time';
 import { DaySummaryCard } from './DaySummaryCard';
 import { DoseGroup } from './DoseGroup';
 
+export const MORNING_START_TIME = '05:00';
+
 function getTimeOfDayIcon(time) {
-  if (time < '05:00' || time >= '18:00') {
+  if (time < MORNING_START_TIME || time >= '18:00') {
     return 'moon';
   }
   return time < '12:00' ? 'coffee' : 'cloud-sun';

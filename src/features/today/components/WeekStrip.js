@@ -8,11 +8,11 @@ import { countDoseStatuses, getTakenFraction } from '../../../domain/adherence';
 import { groupBy } from '../../../domain/collections';
 import { getDoseDate } from '../../../domain/doseEvent';
 
-const DayRing = memo(function DayRing({ date, progress }) {
+const DayRing = memo(function DayRing({ dayOfMonth, progress }) {
   return (
     <ProgressRing progress={progress} size={34} strokeWidth={3} trackColor="separator">
       <Text variant="captionStrong" isCompact>
-        {Number(date.slice(-2))}
+        {dayOfMonth}
       </Text>
     </ProgressRing>
   );
@@ -21,6 +21,8 @@ const DayRing = memo(function DayRing({ date, progress }) {
 function DayButton({ date, doseEvents, isSelected, onPress }) {
   const formatter = useFormatter();
   const styles = useStyles(createStyles);
+  const weekday = formatter.formatShortWeekday(date);
+  const dayOfMonth = Number(date.slice(-2));
   const counts = countDoseStatuses(doseEvents);
   const summary =
     counts.scheduledCount > 0
@@ -31,7 +33,7 @@ function DayButton({ date, doseEvents, isSelected, onPress }) {
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${formatter.formatWeekdayDate(date)}, ${summary}`}
+      aria-label={`${weekday} ${dayOfMonth}, ${summary}`}
       onPress={onPress}
       style={[styles.day, isSelected && styles.selectedDay]}
     >
@@ -41,9 +43,9 @@ function DayButton({ date, doseEvents, isSelected, onPress }) {
         numberOfLines={1}
         isCompact
       >
-        {formatter.formatShortWeekday(date)}
+        {weekday}
       </Text>
-      <DayRing date={date} progress={getTakenFraction(counts)} />
+      <DayRing dayOfMonth={dayOfMonth} progress={getTakenFraction(counts)} />
     </Touchable>
   );
 }
