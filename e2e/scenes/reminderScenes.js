@@ -28,7 +28,7 @@ async function openMedicineForm(page) {
 async function showMedicineDetails(page) {
   await openReminders(page);
   await getControl(page, 'switch', 'Show medicine details').click();
-  await waitForText(page, /1 tablet/);
+  await waitForText(page, /not recorded yet\sMetformin/);
 }
 
 function createScene(name, systemState, openScreen) {

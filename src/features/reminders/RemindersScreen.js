@@ -44,10 +44,12 @@ export function RemindersScreen() {
             onPress={sendTestReminder}
           />
         )}
-        <Text variant="caption" color="textMuted" align="center">
-          A phone holds a limited number of reminders. Yarrow sets more each time you open it or
-          answer one, and tells you if they run out.
-        </Text>
+        {!problem && nextTrigger && (
+          <Text variant="caption" color="textMuted">
+            A phone holds a limited number of reminders. Yarrow sets more each time you open it or
+            answer one, and tells you if they run out.
+          </Text>
+        )}
       </ScrollContent>
     </StackScreen>
   );

@@ -2,7 +2,7 @@ import { Badge } from '../../../components/ui';
 
 const BADGES = {
   allowed: { label: 'Allowed', tone: 'brand' },
-  denied: { label: 'Blocked', tone: 'danger' },
+  denied: { label: 'Blocked', tone: 'warning' },
   notRequested: { label: 'Not set up', tone: 'warning' },
 };
 

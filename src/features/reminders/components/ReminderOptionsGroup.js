@@ -18,7 +18,7 @@ export function ReminderOptionsGroup() {
         <SwitchRow
           icon="eye"
           title="Show medicine details"
-          subtitle="Names, amounts and instructions can then be read on the lock screen"
+          subtitle="Puts names and amounts on the lock screen"
           value={settings.reminderDetailsOn}
           onChange={(reminderDetailsOn) => updateSettings({ reminderDetailsOn })}
         />

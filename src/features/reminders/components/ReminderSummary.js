@@ -4,6 +4,7 @@ import { Card, Column, Icon, Row, Text } from '../../../components/ui';
 import { useToday } from '../../../contexts/ClockContext';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { useStyles } from '../../../contexts/ThemeContext';
+import { preventNumberBreaks } from '../../../domain/text';
 import { toLocalDateTime } from '../../../domain/time';
 import { useCoverageText } from '../useCoverageText';
 
@@ -20,7 +21,7 @@ function TriggerPreview({ trigger }) {
       <Column>
         <Text variant="bodyStrong">{trigger.title}</Text>
         <Text variant="caption" color="textMuted">
-          {trigger.body}
+          {preventNumberBreaks(trigger.body)}
         </Text>
       </Column>
     </Column>

@@ -13,7 +13,7 @@ const EXACT_ALARM_ROWS = {
 };
 
 const BATTERY_ROWS = {
-  unrestricted: { subtitle: 'Off for Yarrow, so it won’t hold back reminders' },
+  unrestricted: { subtitle: 'Off for Yarrow, as recommended' },
   optimized: {
     tone: 'warning',
     subtitle: 'On, and may hold back reminders. Turn it off for Yarrow.',
