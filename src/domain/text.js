@@ -17,9 +17,9 @@ export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Keeps a number on one line with the words beside it, as in "500 mg" or "Taken 08:04". */
+/** Keeps a number with the word after it ("500 mg"), and a time with the word before it. */
 export function preventNumberBreaks(text) {
-  return text.replace(/(\d) (?!·)|([^·]) (?=\d)/g, '$1$2\u00a0');
+  return text.replace(/(\d) (?!·)| (?=\d+:\d\d)/g, '$1\u00a0');
 }
 
 /** "1 dose", "2 doses". */

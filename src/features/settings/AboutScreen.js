@@ -18,7 +18,7 @@ const STORAGE_FACTS = [
     icon: 'mobile-alt',
     title: 'On this phone',
     subtitle:
-      'Records and photos are kept in Yarrow’s own storage. They are protected by the phone’s lock and encryption, and by nothing more.',
+      'Records and photos are kept in Yarrow’s own storage. The phone’s lock protects them; Yarrow adds no password of its own.',
   },
   {
     icon: 'plane',

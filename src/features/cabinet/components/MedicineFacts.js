@@ -30,7 +30,7 @@ function ScheduleRow({ medicine, schedule }) {
       accessible
       icon="clock"
       tone={isCurrent ? 'brand' : 'neutral'}
-      title={`${amount} ${frequency} ${times}`}
+      title={[`${amount} ${frequency}`, times].join(schedule.times.length > 1 ? '\n' : ' ')}
       titleColor={isCurrent ? 'text' : 'textMuted'}
       subtitle={capitalizeText(
         dateRange || `since ${formatter.formatLongDateWithYear(schedule.startDate)}`,

@@ -12,21 +12,19 @@ export function MedicineHeader({ medicine }) {
   const details = [strength ? description : capitalizeText(description), usage].filter(Boolean);
 
   return (
-    <Column gap="md">
-      <Row gap="lg">
-        <MedicineIcon medicine={medicine} size={84} />
-        <Column isFlexible gap="xs">
-          <Text
-            role="heading"
-            variant={name.length > MAX_SHORT_NAME_LENGTH ? 'title' : 'pageTitle'}
-            isCompact
-          >
-            {name}
-          </Text>
-          {details.length > 0 && <Text color="textMuted">{details.join('\n')}</Text>}
-        </Column>
-      </Row>
-      <MedicineBadges medicine={medicine} />
-    </Column>
+    <Row gap="lg">
+      <MedicineIcon medicine={medicine} size={84} />
+      <Column isFlexible gap="xs">
+        <Text
+          role="heading"
+          variant={name.length > MAX_SHORT_NAME_LENGTH ? 'title' : 'pageTitle'}
+          isCompact
+        >
+          {name}
+        </Text>
+        {details.length > 0 && <Text color="textMuted">{details.join('\n')}</Text>}
+        <MedicineBadges medicine={medicine} />
+      </Column>
+    </Row>
   );
 }

@@ -7,34 +7,48 @@ import { useToday } from '../../../contexts/ClockContext';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { isAsNeeded, isScheduleCurrent, listFixedSchedules } from '../../../domain/medicine';
 import { describeRegimen, getSchedulePhrases } from '../../../domain/regimen';
-import { capitalizeText } from '../../../domain/text';
+import { capitalizeText, preventNumberBreaks } from '../../../domain/text';
+import { countDaysBetween, getDatePart } from '../../../domain/time';
 import { MedicineBadges } from './MedicineBadges';
 
-function describeUse(medicine, formatter, today) {
-  if (isAsNeeded(medicine)) {
-    return medicine.lastTakenAt
-      ? `Last taken ${formatter.formatRelativeDateTime(medicine.lastTakenLocalDateTime, today)}`
-      : describeRegimen(medicine, formatter, today)[0];
+function describeAsNeededUse(medicine, formatter, today) {
+  const { lastTakenLocalDateTime } = medicine;
+  if (!lastTakenLocalDateTime) {
+    return describeRegimen(medicine, formatter, today)[0];
   }
+  const date = getDatePart(lastTakenLocalDateTime);
+  return countDaysBetween(date, today) <= 1
+    ? `Last taken ${formatter.formatRelativeDateTime(lastTakenLocalDateTime, today)}`
+    : `Last taken ${formatter.formatRelativeDate(date, today)}`;
+}
+
+/** One line per current schedule. Amounts are shown only where they tell schedules apart. */
+function describeSchedules(medicine, formatter, today) {
   const schedules = listFixedSchedules(medicine);
-  if (schedules.length === 1) {
-    const { frequency, times, dateRange } = getSchedulePhrases(
+  const currentSchedules = schedules.filter((schedule) => isScheduleCurrent(schedule, today));
+  const lines = (currentSchedules.length > 0 ? currentSchedules : schedules).map((schedule) => {
+    const { amount, frequency, times, dateRange } = getSchedulePhrases(
       medicine,
-      schedules[0],
+      schedule,
       formatter,
       today,
     );
-    return capitalizeText(`${frequency} ${times} ${dateRange}`.trim());
-  }
-  const currentSchedules = schedules.filter((schedule) => isScheduleCurrent(schedule, today));
-  const shownSchedules = currentSchedules.length > 0 ? currentSchedules : schedules;
-  return describeRegimen({ ...medicine, schedules: shownSchedules }, formatter, today).join('\n');
+    const phrases = [
+      schedules.length > 1 && amount,
+      frequency,
+      times,
+      preventNumberBreaks(dateRange),
+    ];
+    return capitalizeText(phrases.filter(Boolean).join(' '));
+  });
+  return lines.join('\n');
 }
 
 const CabinetRow = memo(function CabinetRow({ medicine }) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const today = useToday();
+  const describeUse = isAsNeeded(medicine) ? describeAsNeededUse : describeSchedules;
   return (
     <MedicineRow
       medicine={medicine}
