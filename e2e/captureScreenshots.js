@@ -33,8 +33,8 @@ function enlargeText(page) {
 
 function measureHiddenHeight(page) {
   return page.evaluate(() => {
-    // A dialog is the last div in the body. A sheet hides the screen beneath it with aria-hidden.
-    const topLayer = document.querySelector('body > div:last-of-type');
+    // A dialog is outside the root. A sheet hides the screen beneath it with aria-hidden.
+    const topLayer = document.querySelector('#root ~ div [aria-modal]') ?? document.body;
     const hiddenHeights = [...topLayer.querySelectorAll('div')]
       .filter((element) => getComputedStyle(element).overflowY === 'auto')
       .filter((element) => !element.closest('[aria-hidden="true"]'))

@@ -1,4 +1,5 @@
 import { cabinetScenes } from './cabinetScenes';
+import { failureScenes } from './failureScenes';
 import { healthScenes } from './healthScenes';
 import { importExportScenes } from './importExportScenes';
 import { profileScenes } from './profileScenes';
@@ -18,4 +19,5 @@ export const SCENES = [
   ...reminderScenes,
   ...importExportScenes,
   ...settingsScenes,
+  ...failureScenes,
 ];

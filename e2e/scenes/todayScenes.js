@@ -56,6 +56,15 @@ export const todayScenes = [
     'Options for Ramipril 5 mg at 08:00',
     'Add a note',
   ]),
+  createHouseholdScene('dose-sheet-locked', 'Stats', [
+    /^Dose history/,
+    'Previous month',
+    /^Options for Ramipril.*Dec/,
+  ]),
+  createHouseholdScene('dose-amount-dialog', 'Today', [
+    'Options for Ramipril 5 mg at 08:00',
+    /type an amount/,
+  ]),
   createHouseholdScene('dose-medicine-picker', 'Today', ['Log extra dose']),
   createHouseholdScene('dose-extra-sheet', 'Today', [/^Paracetamol 500 mg Last taken/]),
   createHouseholdScene('dose-limit-dialog', 'Today', [
