@@ -26,13 +26,14 @@ export function App({ services, store }) {
               <FormatterProvider>
                 <ClockProvider>
                   <DialogHost>
-                    <SheetHost>
-                      <RootNavigator />
-                    </SheetHost>
+                    <ToastHost>
+                      <SheetHost>
+                        <RootNavigator />
+                      </SheetHost>
+                    </ToastHost>
                   </DialogHost>
                 </ClockProvider>
               </FormatterProvider>
-              <ToastHost />
             </StartupGate>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -9,10 +9,9 @@ export const createStyles = ({ colors, radius, shadows, size, spacing }) =>
       backgroundColor: colors.surface,
       boxShadow: shadows.tabBar,
     },
-    tabList: { flexDirection: 'row', paddingVertical: spacing.sm },
+    tabList: { height: size.tabBar, flexDirection: 'row', paddingVertical: spacing.sm },
     tab: {
       flex: 1,
-      minHeight: size.control,
       alignItems: 'center',
       justifyContent: 'center',
       gap: 2,

@@ -15,7 +15,7 @@ function createTextStyle(weight, fontSize, lineHeight, letterSpacing = 0) {
 const SHARED_TOKENS = {
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radius: { input: 12, button: 16, card: 20, sheet: 24, full: 999 },
-  size: { touchTarget: 44, control: 52 },
+  size: { touchTarget: 44, control: 52, tabBar: 68 },
   typography: {
     figure: createTextStyle('bold', 36, 42, -1),
     pageTitle: createTextStyle('bold', 28, 34, -0.5),

@@ -44,7 +44,7 @@ function useDiscardGuard(control) {
 export function FormScreen({ title, form, onSubmit, deleteAction, summary, children }) {
   const runUnguarded = useDiscardGuard(form.control);
 
-  // A toast from the previous screen would cover the summary.
+  // A toast from the previous screen would cover a field.
   useEffect(hideToast, []);
 
   const footer = (

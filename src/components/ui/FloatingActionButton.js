@@ -1,12 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { useStyles } from '../../contexts/ThemeContext';
+import { useStyles, useTheme } from '../../contexts/ThemeContext';
 import { IconButton } from './IconButton';
+import { useToastInset } from './ToastHost';
 
 export const FLOATING_BUTTON_SIZE = 56;
 
 export function FloatingActionButton({ label, onPress }) {
+  const { size, spacing } = useTheme();
   const styles = useStyles(createStyles);
+  useToastInset(size.tabBar + spacing.lg + FLOATING_BUTTON_SIZE);
+
   return (
     <IconButton
       icon="plus"

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +9,7 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Screen } from './Screen';
 import { Text } from './Text';
+import { useToastInset } from './ToastHost';
 
 /**
  * A screen above the tabs. `isModal` shows a Close button instead of Back. `headerAction` holds the
@@ -17,6 +19,8 @@ export function StackScreen({ title, isModal, headerAction, footer, children }) 
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastInset(footer ? footerHeight : 0);
 
   return (
     <Screen>
@@ -40,7 +44,14 @@ export function StackScreen({ title, isModal, headerAction, footer, children }) 
       </Row>
       <Column isFlexible>{children}</Column>
       <View style={[footer && styles.footerBackground, { paddingBottom: insets.bottom }]}>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            {footer}
+          </View>
+        )}
       </View>
     </Screen>
   );

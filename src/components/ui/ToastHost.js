@@ -1,15 +1,16 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { useStyles } from '../../contexts/ThemeContext';
+import { useStyles, useTheme } from '../../contexts/ThemeContext';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { LinkButton } from './LinkButton';
 import { Text } from './Text';
 
-// Clears the tab bar and a form's Save button.
-const BOTTOM_OFFSET = 80;
+const SetToastInsetContext = createContext(null);
 
 function ToastMessage({ type, isVisible, text1: message, props: { onUndo }, hide }) {
   const styles = useStyles(createStyles);
@@ -42,10 +43,33 @@ function ToastMessage({ type, isVisible, text1: message, props: { onUndo }, hide
 const renderToast = (props) => <ToastMessage {...props} />;
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
-export function ToastHost() {
-  const insets = useSafeAreaInsets();
+export function ToastHost({ children }) {
+  const { size, spacing } = useTheme();
+  const safeAreaInsets = useSafeAreaInsets();
+  const [insetRequest, setInsetRequest] = useState(null);
+  const bottomOffset = safeAreaInsets.bottom + (insetRequest?.inset ?? size.tabBar) + spacing.md;
+
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <SetToastInsetContext value={setInsetRequest}>
+      {children}
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />
+    </SetToastInsetContext>
+  );
+}
+
+/**
+ * Keeps toasts `inset` points above the safe area while the screen is focused, so that a tap meant
+ * for one of its buttons cannot land on Undo. The default inset clears the tab bar.
+ */
+export function useToastInset(inset) {
+  const setInsetRequest = useContext(SetToastInsetContext);
+  useFocusEffect(
+    useCallback(() => {
+      const request = { inset };
+      setInsetRequest(request);
+      // The next screen's effect can run before this cleanup.
+      return () => setInsetRequest((current) => (current === request ? null : current));
+    }, [setInsetRequest, inset]),
   );
 }
 
