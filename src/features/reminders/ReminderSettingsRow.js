@@ -14,14 +14,14 @@ const PROBLEM_SUBTITLES = {
 
 export function ReminderSettingsRow() {
   const navigation = useNavigation();
-  const { permission, androidSettings } = useSelector(selectReminderStatus);
+  const { permission } = useSelector(selectReminderStatus);
   const problem = useSelector(selectReminderProblem);
   const coverageText = useCoverageText();
-  const mayBeLate = !problem && androidSettings?.areExactAlarmsAllowed === false;
+  const mayBeLate = problem === 'inexact';
 
   return (
     <ListRow
-      icon={problem ? 'bell-slash' : 'bell'}
+      icon={problem && !mayBeLate ? 'bell-slash' : 'bell'}
       tone={problem ? 'warning' : 'brand'}
       title="Notifications"
       subtitle={PROBLEM_SUBTITLES[problem] ?? coverageText ?? 'No reminders set'}

@@ -31,12 +31,15 @@ export const remindersSlice = createSlice({
     selectReminderStatus: (state) => state.status,
     selectPressedNotification: (state) => state.pressedNotification,
 
-    /** Why reminders cannot arrive: 'denied', 'notRequested', 'syncFailed' or null. */
-    selectReminderProblem({ status: { permission, hasSyncFailed } }) {
+    /** Why reminders may not arrive: 'denied', 'notRequested', 'syncFailed', 'inexact' or null. */
+    selectReminderProblem({ status: { permission, hasSyncFailed, androidSettings } }) {
       if (permission && permission !== 'allowed') {
         return permission;
       }
-      return hasSyncFailed ? 'syncFailed' : null;
+      if (hasSyncFailed) {
+        return 'syncFailed';
+      }
+      return androidSettings?.areExactAlarmsAllowed === false ? 'inexact' : null;
     },
   },
 });

@@ -5,7 +5,7 @@ import { syncReminders } from './reminderSync';
 import { useReminderPermissionRequest } from './useReminderPermissionRequest';
 import { useSystemSettingsLink } from './useSystemSettingsLink';
 
-/** Describes why reminders cannot arrive and the action that fixes it. Null when they can. */
+/** Describes why reminders may not arrive and the action that fixes it, or returns null. */
 export function useReminderProblem() {
   const dispatch = useDispatch();
   const openSystemSettings = useSystemSettingsLink();
@@ -35,6 +35,13 @@ export function useReminderProblem() {
           label: 'Try again',
           onPress: () => dispatch(syncReminders({ isFullRewrite: true })),
         },
+      };
+    case 'inexact':
+      return {
+        icon: 'stopwatch',
+        title: 'Reminders may come late',
+        message: 'For reminders on the minute, let Yarrow set alarms on this phone.',
+        action: { label: 'Allow alarms', onPress: () => openSystemSettings('alarms') },
       };
     default:
       return null;

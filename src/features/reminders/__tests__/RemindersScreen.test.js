@@ -107,3 +107,12 @@ describe('the Reminders screen', () => {
     expect(screen.getByText('Reminders are on')).toBeVisible();
   });
 });
+
+it('offers the exact alarm setting on Today while it is off', async () => {
+  const notifications = await renderSettings(ANDROID_DEFAULTS);
+  await openTab('Today');
+
+  await pressButton('Allow alarms');
+
+  expect(notifications.openSystemSettings).toHaveBeenCalledWith('alarms');
+});
