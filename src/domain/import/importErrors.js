@@ -34,17 +34,20 @@ function describeValue(value) {
 }
 
 /** Describes a zod issue of `input`: "doseAmount is -1. Enter an amount above 0." */
-export function describeIssue(input, { path, message }) {
+export function describeIssue(input, { path, message, validation }) {
+  // The form's message for a date assumes a picker.
+  const reason = validation === 'date' ? 'Expected a date like 2027-01-12' : message;
   const field = path[0] ?? 'the record';
   const value = path.reduce((parent, key) => parent?.[key], input) ?? null;
   return value === null
     ? `${field} is missing.`
-    : `${field} is ${describeValue(value)}. ${message}.`;
+    : `${field} is ${describeValue(value)}. ${reason}.`;
 }
 
 /** Returns the error for `record`, at `index` of the array `kind`. `issue` is `{ path, message }`. */
 export function createRecordError({ kind, index, record }, issue) {
-  const name = typeof record?.name === 'string' ? ` (${quoteText(record.name)})` : '';
+  const hasName = typeof record?.name === 'string' && record.name !== '';
+  const name = hasName ? ` (${quoteText(record.name)})` : '';
   return new InvalidExportError(
     'invalidField',
     `${RECORD_LABELS[kind]} ${index + 1}${name}: ${describeIssue(record, issue)}`,

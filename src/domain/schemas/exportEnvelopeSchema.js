@@ -13,21 +13,31 @@ import { isUnitSpelling, refineVitalReading, vitalReadingFieldsSchema } from './
 
 const DATE_TIME_MESSAGE = 'Expected a date and time, like 2027-01-12T08:00';
 const SUPPORTED_YEAR_PATTERN = /^(19|2\d)/;
+// z.string().datetime() would compile this pattern again for every value.
+const DATE_TIME_PATTERN = z.datetimeRegex({ local: true, offset: true });
+const OFFSET_PATTERN = /T.*[Z+-]/;
 
-function createDateTimeSchema(pattern) {
-  const isValidDateTime = (text) =>
-    pattern.test(text) && SUPPORTED_YEAR_PATTERN.test(text) && !Number.isNaN(Date.parse(text));
-  return z.string().trim().refine(isValidDateTime, { message: DATE_TIME_MESSAGE, fatal: true });
+/** `convert` receives ISO 8601 text, and returns the value to store or null to reject it. */
+function createDateTimeSchema(convert) {
+  return z.string().transform((input, context) => {
+    // Databases and spreadsheets write a space for the T.
+    const text = input.trim().replace(' ', 'T');
+    const value =
+      DATE_TIME_PATTERN.test(text) && SUPPORTED_YEAR_PATTERN.test(text) && convert(text);
+    if (!value) {
+      context.addIssue({ code: 'custom', message: DATE_TIME_MESSAGE, fatal: true });
+      return z.NEVER;
+    }
+    return value;
+  });
 }
 
-// z.string().datetime() would compile these patterns again for every value.
-const instantSchema = createDateTimeSchema(
-  z.datetimeRegex({ local: true, offset: true }),
-).transform((text) => new Date(text).toISOString());
+// Unlike toISOString, toJSON returns null for an invalid offset.
+const instantSchema = createDateTimeSchema((text) => new Date(text).toJSON());
 
-const localDateTimeSchema = createDateTimeSchema(z.datetimeRegex({ local: true }))
-  .refine((text) => !text.endsWith('Z'), DATE_TIME_MESSAGE)
-  .transform((text) => text.slice(0, 'YYYY-MM-DDTHH:mm'.length));
+const localDateTimeSchema = createDateTimeSchema((text) =>
+  OFFSET_PATTERN.test(text) ? null : text.slice(0, 'YYYY-MM-DDTHH:mm'.length),
+);
 
 const idSchema = z.string().min(1, 'An id can’t be empty');
 const optionalInstantSchema = makeOptional(instantSchema);

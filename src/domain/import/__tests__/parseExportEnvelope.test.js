@@ -78,6 +78,8 @@ describe('an invalid record', () => {
     ['schedules', { times: ['25:00'] }, 'Schedule 1: times is “25:00”.'],
     ['schedules', { times: null }, 'Schedule 1: times is missing.'],
     ['schedules', { daysOfWeek: [0] }, 'Schedule 1: daysOfWeek is 0.'],
+    ['schedules', { startDate: '01/07/2026' }, 'Expected a date like 2027-01-12'],
+    ['doseEvents', { takenAt: '2026-07-01T08:00+99:99' }, 'Expected a date and time'],
     ['doseEvents', { medicineId: '9' }, 'Dose 1: medicineId is “9”. The export has no such'],
     ['doseEvents', { takenAt: '2026-02-30T08:00' }, 'Dose 1: takenAt is “2026-02-30T08:00”.'],
     ['doseEvents', { takenAt: '01/07/2026 08:00' }, 'Expected a date and time'],
@@ -95,6 +97,7 @@ describe('an invalid record', () => {
 describe('omitted fields', () => {
   it.each([
     ['2026-07-01T08:10', '2026-07-01T07:10:00.000Z', '2026-07-01T08:10'],
+    ['2026-07-01 08:10:00', '2026-07-01T07:10:00.000Z', '2026-07-01T08:10'],
     ['2026-07-01T08:10:00Z', '2026-07-01T08:10:00.000Z', '2026-07-01T09:10'],
     ['2026-07-01T08:10:00.5+02:00', '2026-07-01T06:10:00.500Z', '2026-07-01T07:10'],
   ])('derives both times of %s in London', async (input, takenAt, takenLocalDateTime) => {
