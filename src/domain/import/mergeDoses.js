@@ -5,19 +5,26 @@ import { hasChangedFields } from '../records';
 import { isAutomaticDose } from './precedence';
 import { findPlannedDose, listSupersededMatches } from './supersededDoses';
 
-/** Gives the older side's automatic dose the new amount, if it was not yet missed at the edit. */
-function applyRegimen({ dose, side }, { regimen, newerSide }) {
-  const isAffected =
-    newerSide !== null &&
-    side !== newerSide &&
-    isAutomaticDose(dose) &&
-    getMissedDeadline(dose.scheduledAt) > regimen.updatedAt;
-  const plannedDose = isAffected && findPlannedDose(regimen, dose);
-  if (!plannedDose) {
+/** Returns the amount, doseUnit and strength that the newer side has for a dose, or null. */
+function findNewerPrescription(match, { regimen, newerSide }) {
+  if (match[newerSide]) {
+    const { amount, doseUnit, strength } = match[newerSide];
+    return { amount, doseUnit, strength };
+  }
+  const wasMissedBeforeEdit = getMissedDeadline(match.dose.scheduledAt) <= regimen.updatedAt;
+  const plannedDose = wasMissedBeforeEdit ? null : findPlannedDose(regimen, match.dose);
+  return plannedDose ? getPrescribedFields(regimen, plannedDose) : null;
+}
+
+/** Corrects an automatic dose that the older side generated without knowing of the edit. */
+function applyRegimen(match, medicineMerge) {
+  const { dose, side } = match;
+  const isFromOlderSide = medicineMerge.newerSide !== null && side !== medicineMerge.newerSide;
+  if (!isFromOlderSide || !isAutomaticDose(dose)) {
     return dose;
   }
-  const prescribedFields = getPrescribedFields(regimen, plannedDose);
-  return hasChangedFields(dose, prescribedFields) ? { ...dose, ...prescribedFields } : dose;
+  const prescription = findNewerPrescription(match, medicineMerge);
+  return prescription && hasChangedFields(dose, prescription) ? { ...dose, ...prescription } : dose;
 }
 
 /** Returns the new doses that the app would not keep: future ones, and those reconciliation deletes. */
