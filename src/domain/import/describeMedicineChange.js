@@ -1,5 +1,5 @@
 import { sortBy } from '../collections';
-import { formatMedicineName } from '../medicine';
+import { formatMedicineName, isMedicineActive } from '../medicine';
 import { describeRegimen } from '../regimen';
 import { capitalizeText, formatList } from '../text';
 
@@ -15,42 +15,55 @@ const DETAIL_LABELS = Object.entries({
   expiryDate: 'expiry date',
 });
 
+/** Returns one phrase per schedule, or the state of a medicine that has no doses. */
 function describePrescription(medicine, formatter, today) {
-  if (medicine.archived) {
-    return 'archived';
+  if (!isMedicineActive(medicine)) {
+    return [medicine.archived ? 'archived' : 'paused'];
   }
-  const schedules = sortBy(medicine.schedules, ({ startDate, times, daysOfWeek }) =>
-    [startDate, times, daysOfWeek].join(),
-  );
-  const regimen = describeRegimen({ ...medicine, schedules }, formatter, today).join('; ');
-  return medicine.paused ? `paused (${regimen})` : regimen;
+  const schedules = sortBy(medicine.schedules, (schedule) => schedule.startDate);
+  return describeRegimen({ ...medicine, schedules }, formatter, today);
+}
+
+function comparePhrases(previousPhrases, currentPhrases) {
+  const removedPhrases = previousPhrases.filter((phrase) => !currentPhrases.includes(phrase));
+  const addedPhrases = currentPhrases.filter((phrase) => !previousPhrases.includes(phrase));
+  const keptPhrases = currentPhrases.filter((phrase) => previousPhrases.includes(phrase));
+  return [
+    ...removedPhrases.map((phrase) => ({ text: `Was ${phrase}` })),
+    ...addedPhrases.map((phrase) => ({ text: `Now ${phrase}`, isEmphasized: true })),
+    ...keptPhrases.map((phrase) => ({ text: `Still ${phrase}` })),
+  ];
 }
 
 function hasReminders(medicine) {
   return medicine.schedules.some((schedule) => schedule.remindersOn);
 }
 
-/** Returns the lines of text that say how an import changes a medicine. `previous` is null if new. */
-export function describeMedicineChange({ previous, current }, formatter, today) {
-  const prescription = describePrescription(current, formatter, today);
-  if (!previous) {
-    return [capitalizeText(prescription)];
-  }
+function describeChangedDetails(previous, current) {
+  const labels = DETAIL_LABELS.filter(([field]) => previous[field] !== current[field]).map(
+    ([, label]) => label,
+  );
+  return [
+    hasReminders(previous) !== hasReminders(current) &&
+      `Reminders turned ${hasReminders(current) ? 'on' : 'off'}`,
+    labels.length > 0 && `${capitalizeText(formatList(labels))} changed`,
+  ].filter(Boolean);
+}
 
-  const lines = [];
-  if (formatMedicineName(previous) !== formatMedicineName(current)) {
-    lines.push(`Was ${formatMedicineName(previous)}`);
+/**
+ * Returns `{ text, isEmphasized }` for each line that says how an import changes a medicine.
+ * `previous` is null for a new medicine.
+ */
+export function describeMedicineChange({ previous, current }, formatter, today) {
+  const currentPhrases = describePrescription(current, formatter, today);
+  if (!previous) {
+    return currentPhrases.map((phrase) => ({ text: capitalizeText(phrase) }));
   }
-  const previousPrescription = describePrescription(previous, formatter, today);
-  if (previousPrescription !== prescription) {
-    lines.push(`Was ${previousPrescription}`, `Now ${prescription}`);
-  }
-  if (hasReminders(previous) !== hasReminders(current)) {
-    lines.push(`Reminders turned ${hasReminders(current) ? 'on' : 'off'}`);
-  }
-  const changedDetails = DETAIL_LABELS.filter(([field]) => previous[field] !== current[field]);
-  if (changedDetails.length > 0) {
-    lines.push(`${capitalizeText(formatList(changedDetails.map(([, label]) => label)))} changed`);
-  }
-  return lines.length > 0 ? lines : [`Still ${prescription}`];
+  const previousName = formatMedicineName(previous);
+  const isRenamed = previousName !== formatMedicineName(current);
+  return [
+    ...(isRenamed ? [{ text: `Was ${previousName}`, isEmphasized: true }] : []),
+    ...comparePhrases(describePrescription(previous, formatter, today), currentPhrases),
+    ...describeChangedDetails(previous, current).map((text) => ({ text })),
+  ];
 }

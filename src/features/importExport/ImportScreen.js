@@ -13,17 +13,27 @@ const SOURCE_BUTTONS = [
   { source: 'file', icon: 'folder-open', label: 'Choose a file', variant: 'secondary' },
 ];
 
-function ImportContent({ flow: { source, failure, preview, progress } }) {
+function ImportContent({ flow: { source, failure, preview, progress, isBusy, resetFlow } }) {
   if (progress !== null) {
     return <ImportProgress progress={progress} isWriting={preview !== null} />;
   }
   if (preview) {
-    return <ImportPreview summary={preview.summary} />;
+    return (
+      <>
+        <ImportPreview summary={preview.summary} />
+        <Button
+          variant="text"
+          label="Choose another export"
+          isDisabled={isBusy}
+          onPress={resetFlow}
+        />
+      </>
+    );
   }
   return failure ? <ImportFailure source={source} failure={failure} /> : <ImportIntroduction />;
 }
 
-function ImportActions({ flow, onConfirm }) {
+function ImportActions({ flow, onConfirm, onClose }) {
   const { preview, isBusy } = flow;
   if (preview?.summary.hasChanges) {
     return (
@@ -31,7 +41,7 @@ function ImportActions({ flow, onConfirm }) {
     );
   }
   if (preview) {
-    return <Button variant="secondary" label="Choose another export" onPress={flow.resetFlow} />;
+    return <Button label="Done" onPress={onClose} />;
   }
   return SOURCE_BUTTONS.map(({ source, ...buttonProps }) => (
     <Button
@@ -63,7 +73,10 @@ export function ImportScreen({ navigation }) {
   }
 
   return (
-    <StackScreen title="Import" footer={<ImportActions flow={flow} onConfirm={handleConfirm} />}>
+    <StackScreen
+      title="Import"
+      footer={<ImportActions flow={flow} onConfirm={handleConfirm} onClose={navigation.goBack} />}
+    >
       <ScrollContent>
         <ImportContent flow={flow} />
       </ScrollContent>

@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Row, RowGroup, Text } from '../../../components/ui';
+import { ListRow, Row, RowGroup, Text } from '../../../components/ui';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { RECORD_KINDS } from '../../../domain/exportEnvelope';
 
@@ -19,43 +19,63 @@ const COLUMNS = [
   { field: 'skippedCount', label: 'skipped' },
 ];
 
+// In points at the standard text size.
+const MIN_TABLE_WINDOW_WIDTH = 360;
+
+function describeCounts(counts) {
+  return COLUMNS.map(({ field, label }) => `${counts[field]} ${label}`).join(', ');
+}
+
 function CountRow({ label, counts }) {
   const styles = useStyles(createStyles);
-  const description = COLUMNS.map((column) => `${counts[column.field]} ${column.label}`).join(', ');
   return (
-    <Row accessible role="group" aria-label={`${label}: ${description}`} style={styles.row}>
-      <Text variant="bodyStrong" style={styles.label}>
+    <Row
+      accessible
+      role="group"
+      aria-label={`${label}: ${describeCounts(counts)}`}
+      style={styles.row}
+    >
+      <Text variant="bodyStrong" isCompact style={styles.label}>
         {label}
       </Text>
-      <Row style={styles.cells}>
-        {COLUMNS.map(({ field }, index) => (
-          <Text
-            key={field}
-            color={counts[field] > 0 ? 'text' : 'textMuted'}
-            style={[styles.cell, index > 0 && styles.laterCell]}
-          >
-            {counts[field]}
-          </Text>
-        ))}
-      </Row>
+      {COLUMNS.map(({ field }) => (
+        <Text
+          key={field}
+          color={counts[field] > 0 ? 'text' : 'textMuted'}
+          isCompact
+          style={styles.cell}
+        >
+          {counts[field]}
+        </Text>
+      ))}
     </Row>
   );
 }
 
-/** `counts` has the three fields of COLUMNS for each record kind. */
+/** `counts` has the fields of COLUMNS for each record kind. A narrow screen or large text gets a list. */
 export function ImportCountTable({ counts }) {
   const styles = useStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+
+  if (width / fontScale < MIN_TABLE_WINDOW_WIDTH) {
+    return (
+      <RowGroup hasIcons={false}>
+        {RECORD_KINDS.map((kind) => (
+          <ListRow
+            key={kind}
+            accessible
+            title={KIND_LABELS[kind]}
+            subtitle={describeCounts(counts[kind])}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
   return (
     <RowGroup hasIcons={false}>
       <Row aria-hidden style={styles.row}>
-        {COLUMNS.map(({ label }, index) => (
-          <Text
-            key={label}
-            variant="overline"
-            color="textMuted"
-            isCompact
-            style={[styles.cell, index > 0 && styles.laterCell]}
-          >
+        {COLUMNS.map(({ label }) => (
+          <Text key={label} variant="overline" color="textMuted" isCompact style={styles.cell}>
             {label}
           </Text>
         ))}
@@ -69,17 +89,7 @@ export function ImportCountTable({ counts }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    // The cells wrap below the label when the row is too narrow for both.
-    row: {
-      flexWrap: 'wrap',
-      justifyContent: 'flex-end',
-      gap: 0,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: 10,
-    },
-    label: { flexGrow: 1 },
-    cells: { gap: 0 },
-    cell: { paddingLeft: spacing.sm, textAlign: 'right', fontVariant: ['tabular-nums'] },
-    // Cells align from the right, so the first needs no width and leaves room on a narrow screen.
-    laterCell: { minWidth: 74 },
+    row: { justifyContent: 'flex-end', gap: 0, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+    label: { flex: 1 },
+    cell: { width: '23%', textAlign: 'right', fontVariant: ['tabular-nums'] },
   });

@@ -7,6 +7,8 @@ import { describeMedicineChange } from '../../../domain/import/describeMedicineC
 
 const NEW_BADGE = { label: 'New', tone: 'brand' };
 const UPDATED_BADGE = { label: 'Updated', tone: 'warning' };
+const EMPHASIZED_TEXT = { variant: 'captionStrong' };
+const MUTED_TEXT = { variant: 'caption', color: 'textMuted' };
 
 function MedicineChangeRows({ changes }) {
   const formatter = useFormatter();
@@ -20,8 +22,8 @@ function MedicineChangeRows({ changes }) {
           accessory={<Badge {...(previous ? UPDATED_BADGE : NEW_BADGE)} />}
         >
           {describeMedicineChange({ previous, current }, formatter, today).map((line) => (
-            <Text key={line} variant="caption" color="textMuted">
-              {line}
+            <Text key={line.text} {...(line.isEmphasized ? EMPHASIZED_TEXT : MUTED_TEXT)}>
+              {line.text}
             </Text>
           ))}
         </MedicineRow>
