@@ -57,10 +57,11 @@ export function StartupGate({ children }) {
   return (
     <ThemeProvider themeMode={settingsQuery.data?.themeMode ?? 'system'}>
       <ThemedStatusBar />
-      {databaseError ? (
-        <FailureScreen {...failure} error={databaseError} onRetry={retryQueries} />
-      ) : (
+      {/* A later failed read must not unmount the app, which would discard an open form. */}
+      {hasData ? (
         <ErrorBoundary>{children}</ErrorBoundary>
+      ) : (
+        <FailureScreen {...failure} error={databaseError} onRetry={retryQueries} />
       )}
     </ThemeProvider>
   );

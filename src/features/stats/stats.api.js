@@ -1,7 +1,7 @@
 import { baseApi, createQueryFn } from '../../store/baseApi';
 import { getDoseHistory, getStatistics } from './stats.commands';
 
-const statsApi = baseApi.injectEndpoints({
+export const statsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getStatistics: build.query({
       queryFn: createQueryFn(getStatistics),
