@@ -15,37 +15,45 @@ const ACTIONS = {
   snooze: { endpoint: remindersApi.endpoints.snoozeDoses, outcome: 'snoozed' },
 };
 
-/** Resolves with `{ title, doseEvents }` for the doses that it left unchanged, or with null. */
+function getNoticeTitle(unconfirmedDoses, expiredDoses) {
+  if (unconfirmedDoses.length > 0) {
+    return getWarningTitle(unconfirmedDoses.flatMap((dose) => dose.warnings));
+  }
+  return expiredDoses.length > 0 ? 'That reminder was too old' : 'That reminder has changed';
+}
+
+/** Resolves with `{ title, medicineIds }` for the doses that the action could not be applied to. */
 async function applyAction(dispatch, actionId, target) {
   const mutate = (endpoint, argument) =>
     dispatch(endpoint.initiate(argument, { track: false })).unwrap();
+  const listTargetDoses = () =>
+    dispatch(
+      remindersApi.endpoints.listTargetDoses.initiate(target, {
+        forceRefetch: true,
+        subscribe: false,
+      }),
+    ).unwrap();
 
   await mutate(dosesApi.endpoints.refreshDoseEvents);
-  const targetDoses = await dispatch(
-    remindersApi.endpoints.listTargetDoses.initiate(target, {
-      forceRefetch: true,
-      subscribe: false,
-    }),
-  ).unwrap();
-
   const now = new Date().toISOString();
-  const doseEvents = targetDoses.filter((dose) => !isRecordedDose(dose));
+  const doseEvents = (await listTargetDoses()).filter((dose) => !isRecordedDose(dose));
   const expiredDoses = doseEvents.filter((dose) => isActionExpired(actionId, dose, now));
   const doseEventIds = doseEvents
     .filter((dose) => !expiredDoses.includes(dose))
     .map((dose) => dose.id);
   const result = await mutate(ACTIONS[actionId].endpoint, { doseEventIds });
-
   const unconfirmedDoses = result?.unconfirmedDoses ?? [];
-  if (unconfirmedDoses.length > 0) {
-    return {
-      title: getWarningTitle(unconfirmedDoses.flatMap((dose) => dose.warnings)),
-      doseEvents: [...unconfirmedDoses.map((dose) => dose.doseEvent), ...expiredDoses],
-    };
-  }
-  return expiredDoses.length > 0
-    ? { title: 'That reminder was too old', doseEvents: expiredDoses }
-    : null;
+
+  // Read again, because an import can move a dose to another time until the write has the lock.
+  const storedMedicineIds = (await listTargetDoses()).map((dose) => dose.medicineId);
+  return {
+    title: getNoticeTitle(unconfirmedDoses, expiredDoses),
+    medicineIds: [
+      ...unconfirmedDoses.map(({ medicine }) => medicine.id),
+      ...expiredDoses.map((dose) => dose.medicineId),
+      ...target.medicineIds.filter((id) => !storedMedicineIds.includes(id)),
+    ],
+  };
 }
 
 async function handleAction(dispatch, { device, notifications }, { actionId, notification }) {
@@ -60,10 +68,9 @@ async function handleAction(dispatch, { device, notifications }, { actionId, not
     );
 
   try {
-    const refusal = await applyAction(dispatch, actionId, target);
-    if (refusal) {
-      const medicineIds = refusal.doseEvents.map((dose) => dose.medicineId);
-      await displayNotice(refusal.title, medicineIds);
+    const { title, medicineIds } = await applyAction(dispatch, actionId, target);
+    if (medicineIds.length > 0) {
+      await displayNotice(title, medicineIds);
     }
   } catch {
     await displayNotice('Couldn’t save your answer', target.medicineIds);

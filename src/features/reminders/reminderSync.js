@@ -1,6 +1,6 @@
 // The sync is a thunk rather than an endpoint: RTK Query delays every invalidation while a request
 // is pending, so screens would wait for the triggers to be written.
-import { isFulfilled } from '@reduxjs/toolkit';
+import { isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 
 import { baseApi } from '../../store/baseApi';
@@ -80,10 +80,10 @@ function listInvalidatedTags({ payload, meta: { arg } }) {
   return (typeof tags === 'function' ? tags(payload, undefined, arg.originalArgs) : tags) ?? [];
 }
 
-/** Syncs after every successful mutation that invalidates one of REMINDER_TAGS. */
+/** Syncs after each mutation that invalidates one of REMINDER_TAGS. One can fail after its commit. */
 export const REMINDER_SYNC_LISTENER = {
   predicate: (action) =>
-    isFulfilled(action) &&
+    (isFulfilled(action) || isRejectedWithValue(action)) &&
     action.meta.arg?.type === 'mutation' &&
     listInvalidatedTags(action).some((tag) => REMINDER_TAGS.includes(tag?.type ?? tag)),
   effect: (_action, { dispatch }) => dispatch(syncReminders()),
