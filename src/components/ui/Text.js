@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
 
 export const MAX_FONT_SCALE = 2;
-export const COMPACT_MAX_FONT_SCALE = 1.15;
+const COMPACT_MAX_FONT_SCALE = 1.15;
 
 /**
  * `variant` is a key of theme.typography and `color` a key of theme.colors. `isCompact` limits

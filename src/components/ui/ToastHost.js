@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -45,6 +45,7 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 export function ToastHost({ children }) {
   const { size, spacing } = useTheme();
+  const styles = useStyles(createStyles);
   const safeAreaInsets = useSafeAreaInsets();
   const [insetRequest, setInsetRequest] = useState(null);
   const bottomOffset = safeAreaInsets.bottom + (insetRequest?.inset ?? size.tabBar) + spacing.md;
@@ -52,7 +53,10 @@ export function ToastHost({ children }) {
   return (
     <SetToastInsetContext value={setInsetRequest}>
       {children}
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />
+      {/* The library reads its own bottomOffset only when a toast is shown. */}
+      <View style={[styles.layer, { bottom: bottomOffset }]}>
+        <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} />
+      </View>
     </SetToastInsetContext>
   );
 }
@@ -75,6 +79,7 @@ export function useToastInset(inset) {
 
 const createStyles = ({ colors, radius, shadows, size, spacing }) =>
   StyleSheet.create({
+    layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
     toast: {
       alignSelf: 'stretch',
       minHeight: size.control,
