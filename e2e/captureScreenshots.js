@@ -28,6 +28,9 @@ function enlargeText(page) {
         };
       });
     changes.forEach(({ element, ...style }) => Object.assign(element.style, style));
+
+    // react-native-web's fontScale is always 1. A smaller reported width selects the same layouts.
+    Object.defineProperty(visualViewport, 'width', { get: () => innerWidth / fontScales.standard });
   }, FONT_SCALES);
 }
 

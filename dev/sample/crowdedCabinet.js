@@ -34,12 +34,12 @@ export const crowdedCabinet = [
         ],
       },
       {
-        name: 'Finished course',
+        name: 'Nitrofurantoin',
         color: 'green',
         schedules: [{ times: ['09:00'], startDay: -12, endDay: -5 }],
       },
       {
-        name: 'Paused medicine',
+        name: 'Amlodipine',
         color: 'blue',
         paused: true,
         schedules: [{ times: ['09:00'], startDay: 1 }],

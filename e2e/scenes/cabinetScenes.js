@@ -66,7 +66,7 @@ export const cabinetScenes = [
   createCabinetScene('medicine-detail-as-needed', [/^Salbutamol/]),
   createCabinetScene('medicine-detail-archived', [/^Archived/, /^Doxycycline/]),
   createCrowdedScene('medicine-detail-long-name', [/^Beclometasone/]),
-  createCrowdedScene('medicine-detail-finished', [/^Finished course/]),
+  createCrowdedScene('medicine-detail-finished', [/^Nitrofurantoin/]),
   extendScene(
     { name: 'medicine-detail-taper', sample: 'household', prepare: openDadsCabinet },
     (page) => pressButton(page, /^Prednisolone/),

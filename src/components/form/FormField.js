@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { FieldFrame, Row, useScrollToView } from '../ui';
 
 /**
@@ -13,6 +14,7 @@ export function FormField({ name, label, hint, isHalfWidth, style, children }) {
   const { field, fieldState } = useController({ name });
   const { value, onChange, onBlur, ref: registerFocusTarget } = field;
   const scrollToView = useScrollToView();
+  const isNarrowLayout = useIsNarrowLayout();
   const frameRef = useRef(null);
 
   useEffect(() => {
@@ -39,14 +41,14 @@ export function FormField({ name, label, hint, isHalfWidth, style, children }) {
       label={label}
       hint={hint}
       error={fieldState.error?.message}
-      style={[isHalfWidth && styles.halfWidth, style]}
+      style={[isHalfWidth && (isNarrowLayout ? styles.fullWidth : styles.halfWidth), style]}
     >
       {children({ value, onChange: changeValue, onBlur, hasError: fieldState.invalid })}
     </FieldFrame>
   );
 }
 
-/** Holds two fields that have `isHalfWidth`. They stack on a narrow screen. */
+/** Holds two fields that have `isHalfWidth`. They stack in a narrow layout. */
 export function FieldRow({ children }) {
   return (
     <Row gap="md" isWrapping style={styles.row}>
@@ -57,5 +59,6 @@ export function FieldRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  halfWidth: { flexGrow: 1, flexBasis: 130 },
+  halfWidth: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

@@ -50,6 +50,7 @@ const createStyles = ({ radius, size, spacing }) =>
       alignItems: 'center',
       gap: spacing.sm,
       marginBottom: -spacing.md,
+      paddingVertical: spacing.md,
     },
     actionLabel: { flexShrink: 1 },
     dismiss: { margin: -spacing.md, marginLeft: 0 },

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useStyles, useTheme } from '../../contexts/ThemeContext';
+import { preventNumberBreaks } from '../../domain/text';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { useSheetRegistration } from './SheetHost';
@@ -41,6 +43,7 @@ export function Sheet({ title, subtitle, leading, onClose, children }) {
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isNarrowLayout = useIsNarrowLayout();
   const modalRef = useRef(null);
   const handleBackPress = useEffectEvent(onClose);
   useSheetRegistration();
@@ -80,10 +83,10 @@ export function Sheet({ title, subtitle, leading, onClose, children }) {
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <Row gap="md">
-            {leading}
+            {!isNarrowLayout && leading}
             <Column isFlexible>
               <Text role="heading" variant="title">
-                {title}
+                {preventNumberBreaks(title)}
               </Text>
               {subtitle && (
                 <Text variant="caption" color="textMuted">

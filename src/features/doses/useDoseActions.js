@@ -6,6 +6,7 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { describeDoseWarning, getWarningTitle } from '../../domain/doseWarnings';
 import { formatMedicineName } from '../../domain/medicine';
+import { preventNumberBreaks } from '../../domain/text';
 import { describeDoseChanges, isNewlyTaken } from './describeDoseChanges';
 import { dosesApi } from './doses.api';
 
@@ -33,7 +34,7 @@ export function useDoseActions() {
       icon: 'exclamation-triangle',
       tone: 'warning',
       title: getWarningTitle(warnings),
-      message: `${formatMedicineName(medicine)}\n${sentences.join(' ')}`,
+      message: `${preventNumberBreaks(formatMedicineName(medicine))}\n${sentences.join(' ')}`,
       choices: [{ label: 'Log it anyway', value: true, variant: 'warning' }],
     });
   }

@@ -25,7 +25,7 @@ export function AmountStepper({ amount, doseUnit, onChange }) {
   }
 
   return (
-    <Row gap="xs" style={styles.stepper}>
+    <Row style={styles.stepper}>
       <IconButton
         variant="outlined"
         icon="minus"
@@ -57,5 +57,5 @@ export function AmountStepper({ amount, doseUnit, onChange }) {
 const styles = StyleSheet.create({
   stepper: { flexShrink: 1 },
   // Wide enough that the buttons stay still while the amount changes.
-  amount: { flexShrink: 1, alignSelf: 'stretch', justifyContent: 'center', minWidth: 92 },
+  amount: { flexShrink: 1, alignSelf: 'stretch', justifyContent: 'center', minWidth: 84 },
 });

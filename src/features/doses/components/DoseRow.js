@@ -30,7 +30,7 @@ function describeStatus(doseEvent, formatter, today) {
 }
 
 // Memoized so that taking one dose renders one row: RTK Query keeps unchanged records identical.
-export const DoseRow = memo(function DoseRow({ doseEvent, medicine, showsScheduledTime }) {
+export const DoseRow = memo(function DoseRow({ doseEvent, medicine, hasIcon, showsScheduledTime }) {
   const formatter = useFormatter();
   const today = useToday();
   const { takeDoses } = useDoseActions();
@@ -58,6 +58,7 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, showsSchedul
         accessibilityHint={isTakenOnTap ? 'Marks this dose as taken' : 'Opens this dose'}
         medicine={medicine}
         strength={strength}
+        hasIcon={hasIcon}
         trailing={<DoseStatusMark status={status} />}
         onPress={isTakenOnTap ? () => takeDoses([doseEvent], [medicine]) : openSheet}
         onLongPress={openSheet}

@@ -71,5 +71,5 @@ export function DoseSheetActions(props) {
 }
 
 const styles = StyleSheet.create({
-  statusButton: { flexGrow: 1 },
+  statusButton: { flexGrow: 1, paddingHorizontal: 8 },
 });
