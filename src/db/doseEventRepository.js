@@ -94,14 +94,12 @@ export async function markDosesMissedThrough(database, instant) {
   );
 }
 
-/** Deletes the doses from startDate on that no user changed and that generation creates again. */
-export async function deleteAutomaticDosesFrom(database, medicineIds, startDate) {
+/** Reverses markDosesMissedThrough for the medicines' doses after `instant` that no user changed. */
+export async function markMissedDosesPendingAfter(database, medicineIds, instant) {
   await database.runAsync(
-    `DELETE FROM doseEvents
-     WHERE medicineId IN ${JSON_LIST} AND scheduledLocalDateTime >= ?
-       AND status IN ('pending', 'missed') AND updatedAt IS NULL
-       AND scheduledLocalDateTime >=
-         (SELECT scheduleEffectiveFrom FROM medicines WHERE medicines.id = medicineId)`,
-    [JSON.stringify(medicineIds), getStartOfDay(startDate)],
+    `UPDATE doseEvents SET status = 'pending'
+     WHERE medicineId IN ${JSON_LIST} AND scheduledAt > ?
+       AND status = 'missed' AND updatedAt IS NULL`,
+    [JSON.stringify(medicineIds), instant],
   );
 }

@@ -1,9 +1,9 @@
 import {
-  deleteAutomaticDosesFrom,
   findNextPendingInstant,
   listCurrentDoseEvents,
   listPendingDoseEvents,
   markDosesMissedThrough,
+  markMissedDosesPendingAfter,
 } from '../../db/doseEventRepository';
 import { listMedicinesByIds, listMedicinesToGenerate } from '../../db/medicineRepository';
 import { doseEventTable, medicineTable } from '../../db/tables';
@@ -17,26 +17,39 @@ import { planDoseReconciliation } from '../../domain/doseReconciliation';
 import { listPlannedDoses } from '../../domain/schedule';
 import { addDays, addMinutes, getStartOfDay, toInstant, toLocalDate } from '../../domain/time';
 
+/** Returns the latest scheduledAt at which an unanswered dose is missed by `now`. */
+function getMissedCutoff(now) {
+  return addMinutes(now, -MISSED_THRESHOLD_MINUTES);
+}
+
+/**
+ * Handles a date that moved back, after travel to the west or a clock correction. Today is reconciled
+ * and not generated again: its doses may have been recorded under schedules that changed since.
+ */
+async function applyEarlierDate(context, medicineIds) {
+  const { database, now } = context;
+  await markMissedDosesPendingAfter(database, medicineIds, getMissedCutoff(now));
+  await reconcileDoseEvents(context, medicineIds);
+}
+
 /**
  * Creates the pending doses of every day after each medicine's generatedThroughDate, up to today.
  * Call it before changing a medicine, so that earlier days are generated from the old schedules.
  */
-export async function generateDoseEvents({ database, services, now }) {
+export async function generateDoseEvents(context) {
+  const { database, services, now } = context;
   const today = toLocalDate(now);
   const medicines = await listMedicinesToGenerate(database, today);
 
-  // After travel to the west or a clock correction the date moves back: generate again from today.
-  const isAhead = (medicine) => medicine.generatedThroughDate > today;
-  if (medicines.some(isAhead)) {
-    await deleteAutomaticDosesFrom(
-      database,
-      medicines.filter(isAhead).map(({ id }) => id),
-      today,
-    );
+  const medicineIdsAhead = medicines
+    .filter((medicine) => medicine.generatedThroughDate > today)
+    .map((medicine) => medicine.id);
+  if (medicineIdsAhead.length > 0) {
+    await applyEarlierDate(context, medicineIdsAhead);
   }
 
   const doseEvents = medicines.flatMap((medicine) => {
-    const startDate = isAhead(medicine) ? today : addDays(medicine.generatedThroughDate, 1);
+    const startDate = addDays(medicine.generatedThroughDate, 1);
     return listPlannedDoses(medicine, { startDate, endDate: today }).map((plannedDose) =>
       createPendingDose(services.createId(), medicine, plannedDose),
     );
@@ -60,16 +73,13 @@ export async function refreshDoseEvents(context) {
   const { database, now } = context;
   await applyTimeZoneToPendingDoses(database);
   await generateDoseEvents(context);
-  await markDosesMissedThrough(database, addMinutes(now, -MISSED_THRESHOLD_MINUTES));
+  await markDosesMissedThrough(database, getMissedCutoff(now));
 }
 
 /** Returns the next midnight, or the next future missed deadline when that is earlier. */
 export async function getNextRefreshInstant({ database, now }) {
   const midnight = toInstant(getStartOfDay(addDays(toLocalDate(now), 1)));
-  const scheduledAt = await findNextPendingInstant(
-    database,
-    addMinutes(now, -MISSED_THRESHOLD_MINUTES),
-  );
+  const scheduledAt = await findNextPendingInstant(database, getMissedCutoff(now));
   const missedDeadline = scheduledAt ? getMissedDeadline(scheduledAt) : midnight;
   return missedDeadline < midnight ? missedDeadline : midnight;
 }

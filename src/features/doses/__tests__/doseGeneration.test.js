@@ -5,6 +5,7 @@ import {
   findDose,
   listDoseStatuses,
   refreshDosesAt,
+  saveMedicine,
   takeDoseOnTime,
 } from '../../../../test/doseActions';
 import { calculateAdherence, countDoseStatuses } from '../../../domain/adherence';
@@ -112,6 +113,34 @@ describe('time zone change', () => {
     await refreshDosesAt(app, '2027-01-11T18:00');
 
     expect(await listDoseStatuses(app)).toEqual(['2027-01-11T08:00 taken']);
+  });
+
+  it('creates no second Monday dose when the time was changed on Tuesday in Tokyo', async () => {
+    const app = await createAppWithTimes(['08:00', '20:00'], '2027-01-10');
+    setTimeZone('Asia/Tokyo');
+    await takeDoseOnTime(app, '2027-01-11T08:00');
+    await refreshDosesAt(app, '2027-01-12T00:30');
+    const schedules = [{ times: ['09:00', '20:00'] }];
+    await saveMedicine(app, { schedules }, { medicineId: 'metformin' });
+
+    setTimeZone('America/Los_Angeles');
+    await refreshDosesAt(app, '2027-01-11T18:00');
+
+    expect(await listDoseStatuses(app)).toEqual([
+      '2027-01-11T08:00 taken',
+      '2027-01-11T20:00 pending',
+    ]);
+  });
+
+  it('leaves Monday’s missed dose missed when it is Monday again', async () => {
+    const app = await createAppWithTimes(['08:00'], '2027-01-10');
+    setTimeZone('Asia/Tokyo');
+    await refreshDosesAt(app, '2027-01-12T00:30');
+
+    setTimeZone('America/Los_Angeles');
+    await refreshDosesAt(app, '2027-01-11T18:00');
+
+    expect(await listDoseStatuses(app)).toEqual(['2027-01-11T08:00 missed']);
   });
 
   it('recomputes a pending dose before deciding that it is missed', async () => {
