@@ -5,7 +5,9 @@ import {
 } from '../../db/doseEventRepository';
 import { findMedicineSummary, listMedicinePhotos } from '../../db/medicineRepository';
 import { doseEventTable, medicineTable } from '../../db/tables';
+import { indexById } from '../../domain/collections';
 import { roundAmount } from '../../domain/doseUnits';
+import { UserFacingError } from '../../domain/errors';
 import { isMedicineActive } from '../../domain/medicine';
 import { hasChangedFields } from '../../domain/records';
 import { getRemainingStock } from '../../domain/stock';
@@ -63,23 +65,43 @@ export async function setMedicinesState(context, { medicineIds, state }) {
     previousMedicines.map((medicine) => applyState(medicine, state, now)),
   );
   await reconcileDoseEvents(context, changedIds);
-  return { previousMedicines, previousPendingDoses };
+  return { previousMedicines, previousPendingDoses, changedAt: now };
+}
+
+function restoreMedicine(previous, stored, changedAt) {
+  // Restoring the row over a later edit would pair its old fields with the new schedules.
+  if (stored?.updatedAt !== changedAt) {
+    throw new UserFacingError(
+      `Medicine changed after the write to undo: id=${previous.id}`,
+      'This medicine has changed since then, so that can’t be undone.',
+    );
+  }
+  // A stock count does not set updatedAt.
+  return { ...previous, stockAmount: stored.stockAmount, stockCountedAt: stored.stockCountedAt };
 }
 
 export async function undoMedicinesState(
-  { database },
-  { previousMedicines, previousPendingDoses },
+  context,
+  { previousMedicines, previousPendingDoses, changedAt },
 ) {
-  const pendingDoses = await listPendingDosesOf(
+  const { database } = context;
+  const medicineIds = previousMedicines.map((medicine) => medicine.id);
+  const storedMedicines = indexById(await medicineTable.listByIds(database, medicineIds));
+  await medicineTable.upsertRecords(
     database,
-    previousMedicines.map((medicine) => medicine.id),
+    previousMedicines.map((medicine) =>
+      restoreMedicine(medicine, storedMedicines.get(medicine.id), changedAt),
+    ),
   );
+
+  const pendingDoses = await listPendingDosesOf(database, medicineIds);
   await doseEventTable.deleteByIds(
     database,
     pendingDoses.map((dose) => dose.id),
   );
-  await medicineTable.upsertRecords(database, previousMedicines);
   await doseEventTable.insertMissingRecords(database, previousPendingDoses);
+  // Midnight may have passed since the change.
+  await generateDoseEvents(context);
 }
 
 /** A refill adds `amount` to what is left; a recount replaces it. Returns the input of undoStock. */

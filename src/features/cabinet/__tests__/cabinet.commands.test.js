@@ -1,7 +1,12 @@
 import { buildDoseEvent, buildMedicine } from '../../../../test/builders';
 import { setSystemTime } from '../../../../test/clock';
 import { createTestApp } from '../../../../test/createTestApp';
-import { listDoseStatuses, refreshDosesAt, takeDoseOnTime } from '../../../../test/doseActions';
+import {
+  listDoseStatuses,
+  refreshDosesAt,
+  saveMedicine,
+  takeDoseOnTime,
+} from '../../../../test/doseActions';
 import { calculateAdherence, countDoseStatuses } from '../../../domain/adherence';
 import { getRemainingStock } from '../../../domain/stock';
 import { listDates } from '../../../domain/time';
@@ -49,6 +54,48 @@ describe.each(['paused', 'archived'])('a medicine that is %s', (stateName) => {
     await app.callEndpoint(undoMedicinesState, await setState(app, { [stateName]: true }));
 
     expect(await app.readRecords()).toEqual(previousRecords);
+  });
+});
+
+describe('Undo of a pause', () => {
+  async function createPausedApp() {
+    const app = await createTestApp({
+      medicines: [buildMedicine({ schedules: [{ times: ['08:00'] }] })],
+    });
+    await refreshDosesAt(app, '2027-01-12T23:59:58');
+    const result = await setState(app, { paused: true });
+    return { ...app, undoPause: () => app.callEndpoint(undoMedicinesState, result) };
+  }
+
+  it('creates the new day’s doses when midnight has passed', async () => {
+    const app = await createPausedApp();
+    await refreshDosesAt(app, '2027-01-13T00:00');
+
+    await app.undoPause();
+
+    expect(await listDoseStatuses(app)).toEqual([
+      '2027-01-12T08:00 missed',
+      '2027-01-13T08:00 pending',
+    ]);
+  });
+
+  it('keeps a later stock count', async () => {
+    const app = await createPausedApp();
+    await app.callEndpoint(setStock, { medicineId: 'metformin', amount: 30 });
+
+    await app.undoPause();
+
+    expect((await app.readRecords()).medicines).toMatchObject([{ paused: false, stockAmount: 30 }]);
+  });
+
+  it('is rejected after an edit', async () => {
+    const app = await createPausedApp();
+    setSystemTime('2027-01-12T23:59:59');
+    await saveMedicine(app, { doseAmount: 2 }, { medicineId: 'metformin' });
+
+    await expect(app.undoPause()).rejects.toMatchObject({
+      userMessage: 'This medicine has changed since then, so that can’t be undone.',
+    });
   });
 });
 
