@@ -1,6 +1,14 @@
 import { groupBy, sortBy } from './collections';
 import { isMedicineActive } from './medicine';
-import { addMinutes, getDatePart, getElapsedMinutes, HOUR_MINUTES, toInstant } from './time';
+import { findScheduledDose } from './schedule';
+import {
+  addMinutes,
+  getDatePart,
+  getElapsedMinutes,
+  HOUR_MINUTES,
+  toInstant,
+  toLocalDate,
+} from './time';
 
 export const DOSE_STATUSES = ['pending', 'taken', 'skipped', 'missed'];
 export const MISSED_THRESHOLD_MINUTES = 12 * HOUR_MINUTES;
@@ -38,11 +46,24 @@ export function canAnswerDirectly(doseEvent, today) {
   return status === 'pending' || (status === 'missed' && getDoseDate(doseEvent) === today);
 }
 
+/** Returns a pending dose as its medicine now prescribes it, or null when it is not to be taken. */
+export function reconcilePendingDose(doseEvent, medicine, today) {
+  if (!isMedicineActive(medicine)) {
+    return null;
+  }
+  const date = getDoseDate(doseEvent);
+  if (date < today || doseEvent.scheduledLocalDateTime < medicine.scheduleEffectiveFrom) {
+    return doseEvent;
+  }
+  const plannedDose = date === today && findScheduledDose(medicine, doseEvent);
+  return plannedDose ? { ...doseEvent, ...getPrescribedFields(medicine, plannedDose) } : null;
+}
+
 export function canReturnToPending(doseEvent, medicine, now) {
   return (
-    isMedicineActive(medicine) &&
     !isExtraDose(doseEvent) &&
-    now < getMissedDeadline(doseEvent.scheduledAt)
+    now < getMissedDeadline(doseEvent.scheduledAt) &&
+    reconcilePendingDose(doseEvent, medicine, toLocalDate(now)) !== null
   );
 }
 

@@ -1,6 +1,5 @@
-import { getDoseDate, getPrescribedFields, isRecordedDose } from './doseEvent';
-import { isMedicineActive } from './medicine';
-import { expandSchedule } from './schedule';
+import { getDoseDate, isRecordedDose, reconcilePendingDose } from './doseEvent';
+import { expandSchedule, listPlannedDoses } from './schedule';
 import { addDays, getLaterValue, getStartOfDay } from './time';
 
 function indexByScheduledTime(doses) {
@@ -14,8 +13,8 @@ function indexByScheduledTime(doses) {
  * `isDeferred` is true when the schedules take effect tomorrow and today's doses stay unchanged.
  */
 export function planDoseReconciliation(medicine, doseEvents, today) {
-  const plannedDoses = expandSchedule(medicine, { startDate: today, endDate: today });
-  const plannedDosesByTime = indexByScheduledTime(plannedDoses);
+  const period = { startDate: today, endDate: today };
+  const plannedDosesByTime = indexByScheduledTime(expandSchedule(medicine, period));
   const startOfTomorrow = getStartOfDay(addDays(today, 1));
 
   // Moving the time of a dose that was already recorded would schedule it twice today.
@@ -28,27 +27,23 @@ export function planDoseReconciliation(medicine, doseEvents, today) {
   const scheduleEffectiveFrom = removesRecordedTime
     ? getLaterValue(medicine.scheduleEffectiveFrom, startOfTomorrow)
     : medicine.scheduleEffectiveFrom;
-  const timing = { scheduleEffectiveFrom, isDeferred: scheduleEffectiveFrom >= startOfTomorrow };
+  const effectiveMedicine = { ...medicine, scheduleEffectiveFrom };
 
-  const pendingDoses = doseEvents.filter((dose) => dose.status === 'pending');
-  if (!isMedicineActive(medicine)) {
-    return { ...timing, dosesToCreate: [], dosesToUpdate: [], dosesToDelete: pendingDoses };
-  }
-
-  const isInEffect = (dose) => dose.scheduledLocalDateTime >= scheduleEffectiveFrom;
-  const findPlannedDose = (dose) => plannedDosesByTime.get(dose.scheduledLocalDateTime);
   const storedDosesByTime = indexByScheduledTime(doseEvents);
-  const affectedDoses = pendingDoses.filter(
-    (dose) => isInEffect(dose) && getDoseDate(dose) >= today,
-  );
+  const changes = doseEvents
+    .filter((dose) => dose.status === 'pending')
+    .map((dose) => ({
+      previous: dose,
+      current: reconcilePendingDose(dose, effectiveMedicine, today),
+    }))
+    .filter(({ previous, current }) => current !== previous);
   return {
-    ...timing,
-    dosesToCreate: plannedDoses.filter(
-      (dose) => isInEffect(dose) && !storedDosesByTime.has(dose.scheduledLocalDateTime),
+    scheduleEffectiveFrom,
+    isDeferred: scheduleEffectiveFrom >= startOfTomorrow,
+    dosesToCreate: listPlannedDoses(effectiveMedicine, period).filter(
+      (dose) => !storedDosesByTime.has(dose.scheduledLocalDateTime),
     ),
-    dosesToUpdate: affectedDoses
-      .filter(findPlannedDose)
-      .map((dose) => ({ ...dose, ...getPrescribedFields(medicine, findPlannedDose(dose)) })),
-    dosesToDelete: affectedDoses.filter((dose) => !findPlannedDose(dose)),
+    dosesToUpdate: changes.map((change) => change.current).filter(Boolean),
+    dosesToDelete: changes.filter((change) => !change.current).map((change) => change.previous),
   };
 }

@@ -3,6 +3,7 @@ import { isAsNeeded, isCourseFinished, isMedicineActive, listFixedSchedules } fr
 import {
   addDays,
   countDaysBetween,
+  getDatePart,
   getIsoWeekday,
   getLaterValue,
   getPeriod,
@@ -60,6 +61,13 @@ export function expandSchedule(medicine, { startDate, endDate }) {
     }
   }
   return sortBy(plannedDoses, (dose) => dose.scheduledLocalDateTime);
+}
+
+/** Returns the dose of expandSchedule at the wall-clock time of a dose event, or undefined. */
+export function findScheduledDose(medicine, { scheduledLocalDateTime }) {
+  return expandSchedule(medicine, getPeriod(getDatePart(scheduledLocalDateTime), 1)).find(
+    (dose) => dose.scheduledLocalDateTime === scheduledLocalDateTime,
+  );
 }
 
 /** The doses of expandSchedule that are to be taken, given the medicine's current state. */

@@ -14,12 +14,19 @@ import {
   isDoseEditable,
   isExtraDose,
   isRecordedDose,
+  reconcilePendingDose,
 } from '../../domain/doseEvent';
 import { findDoseWarnings, getWarningWindowMinutes } from '../../domain/doseWarnings';
 import { UserFacingError } from '../../domain/errors';
 import { hasChangedFields } from '../../domain/records';
-import { listPlannedDoses } from '../../domain/schedule';
-import { addMinutes, getPeriod, toInstant, toLocalDateTime } from '../../domain/time';
+import { findScheduledDose } from '../../domain/schedule';
+import {
+  addMinutes,
+  getDatePart,
+  toInstant,
+  toLocalDate,
+  toLocalDateTime,
+} from '../../domain/time';
 
 export const FUTURE_TIME_MESSAGE = 'That time hasn’t come yet. Choose an earlier time or day.';
 export const LOCKED_DOSE_MESSAGE = 'This dose is more than 7 days old, so it can’t be changed.';
@@ -138,10 +145,15 @@ async function getPendingFields({ database, now }, doseEvent) {
       'This dose can’t go back to pending. Mark it as skipped or missed instead.',
     );
   }
-  const plannedDose = listPlannedDoses(medicine, getPeriod(getDoseDate(doseEvent), 1)).find(
-    (dose) => dose.scheduledLocalDateTime === doseEvent.scheduledLocalDateTime,
-  );
-  return { ...NOT_TAKEN_FIELDS, ...(plannedDose && getPrescribedFields(medicine, plannedDose)) };
+  // Compared by date, because a resume advances scheduleEffectiveFrom without changing any amount.
+  const isRegimenInEffect = getDoseDate(doseEvent) >= getDatePart(medicine.scheduleEffectiveFrom);
+  const plannedDose = isRegimenInEffect && findScheduledDose(medicine, doseEvent);
+  return {
+    ...NOT_TAKEN_FIELDS,
+    ...(plannedDose && getPrescribedFields(medicine, plannedDose)),
+    // The time zone may have changed since the dose was recorded.
+    scheduledAt: toInstant(doseEvent.scheduledLocalDateTime),
+  };
 }
 
 async function getStatusFields(context, doseEvent, { status, takenLocalDateTime }) {
@@ -196,10 +208,33 @@ export async function deleteExtraDose(context, { doseEventId }) {
   return { changes: [{ previous, current: null }], unconfirmedDoses: [] };
 }
 
-/** Restores each previous row exactly, updatedAt included. */
-export async function undoDoseChanges({ database }, changes) {
-  const createdIds = changes.filter((change) => !change.previous).map(({ current }) => current.id);
+// A notification action or an import can write a dose while its Undo is still offered.
+async function assertDosesUnchanged(database, doseEventIds, changes) {
+  const storedDoses = indexById(await doseEventTable.listByIds(database, doseEventIds));
+  const changedId = doseEventIds.find(
+    (id, index) => storedDoses.get(id)?.updatedAt !== changes[index].current?.updatedAt,
+  );
+  if (changedId) {
+    throw new UserFacingError(
+      `Dose event changed after the write to undo: id=${changedId}`,
+      'This dose has changed since then, so that can’t be undone.',
+    );
+  }
+}
+
+/** Restores each previous row, updatedAt included. A pending one follows its medicine as it is now. */
+export async function undoDoseChanges({ database, now }, changes) {
+  const doseEventIds = changes.map(({ previous, current }) => (previous ?? current).id);
+  await assertDosesUnchanged(database, doseEventIds, changes);
+
   const previousDoses = changes.map((change) => change.previous).filter(Boolean);
-  await doseEventTable.deleteByIds(database, createdIds);
-  await doseEventTable.upsertRecords(database, previousDoses);
+  const medicineIds = previousDoses.map((dose) => dose.medicineId);
+  const medicinesById = indexById(await listMedicinesByIds(database, medicineIds));
+  const restoredDoses = previousDoses.map((dose) =>
+    dose.status === 'pending'
+      ? reconcilePendingDose(dose, medicinesById.get(dose.medicineId), toLocalDate(now))
+      : dose,
+  );
+  await doseEventTable.deleteByIds(database, doseEventIds);
+  await doseEventTable.upsertRecords(database, restoredDoses.filter(Boolean));
 }
