@@ -18,6 +18,7 @@ import {
 } from '../../domain/doseEvent';
 import { findDoseWarnings, getWarningWindowMinutes } from '../../domain/doseWarnings';
 import { UserFacingError } from '../../domain/errors';
+import { isAutomaticDose } from '../../domain/import/precedence';
 import { hasChangedFields } from '../../domain/records';
 import { findScheduledDose } from '../../domain/schedule';
 import {
@@ -82,6 +83,11 @@ async function findUnconfirmedDoses(database, takenDoses) {
   return unconfirmedDoses;
 }
 
+// A note answers nothing, so in an import it must not outrank another phone's record of the dose.
+function getUpdatedAt(previous, current, now) {
+  return previous?.status === current.status && isAutomaticDose(previous) ? null : now;
+}
+
 /** The one path that writes a user's dose changes, so that no caller can omit the warnings. */
 async function applyDoseChanges({ database, now }, proposedChanges, isConfirmed) {
   const newlyTakenDoses = proposedChanges
@@ -94,7 +100,7 @@ async function applyDoseChanges({ database, now }, proposedChanges, isConfirmed)
     .filter(({ current }) => !unconfirmedIds.includes(current.id))
     .map(({ previous, current }) => ({
       previous,
-      current: { ...current, snoozedUntil: null, updatedAt: now },
+      current: { ...current, snoozedUntil: null, updatedAt: getUpdatedAt(previous, current, now) },
     }));
   await doseEventTable.upsertRecords(
     database,

@@ -114,6 +114,17 @@ describe('updateDoseEvent', () => {
     expect(await readDose(app)).toMatchObject({ status: 'pending', amount: 1 });
   });
 
+  it.each(['pending', 'missed'])(
+    'leaves updatedAt unset for a note on a %s dose',
+    async (status) => {
+      const app = await createAppWithDoses(buildDoseEvent({ status }));
+
+      await updateDose(app, { note: 'Ask Sam' });
+
+      expect(await readDose(app)).toMatchObject({ note: 'Ask Sam', updatedAt: null });
+    },
+  );
+
   it('writes nothing for an unchanged save', async () => {
     const takenDose = buildDoseEvent({ status: 'taken', takenAt: '2027-01-12T08:00:42.000Z' });
     const app = await createAppWithDoses(takenDose);
