@@ -23,7 +23,9 @@ export const browserDevice = {
     window.alert('On a phone this opens the system settings. Here, use the preview panel.');
   },
 
-  reloadIfTimeZoneChanged: async () => {},
+  // A browser's Date follows the system's time zone without a reload.
+  hasTimeZoneChanged: () => false,
+  moveScreenReaderFocus: () => {},
   applyTheme: () => {},
   hideSplashScreen: () => {},
 };

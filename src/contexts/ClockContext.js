@@ -11,19 +11,24 @@ export function getCurrentInstant() {
 }
 
 export function ClockProvider({ children }) {
-  // A Date, so that each tick is a new state and schedules the next one.
-  const [currentTime, setCurrentTime] = useState(() => new Date());
+  const [now, setNow] = useState(getCurrentInstant);
 
   useEffect(() => {
-    const delayMs = MINUTE_MS - (Date.now() % MINUTE_MS);
-    const timerId = setTimeout(() => setCurrentTime(new Date()), delayMs);
+    let timerId;
+    function scheduleTick() {
+      const delayMs = MINUTE_MS - (Date.now() % MINUTE_MS);
+      timerId = setTimeout(() => {
+        setNow(getCurrentInstant());
+        scheduleTick();
+      }, delayMs);
+    }
+    scheduleTick();
     return () => clearTimeout(timerId);
-  }, [currentTime]);
+  }, []);
 
   // Timers do not run in the background.
-  useForegroundEffect(() => setCurrentTime(new Date()));
+  useForegroundEffect(() => setNow(getCurrentInstant()));
 
-  const now = currentTime.toISOString();
   return (
     <TodayContext value={toLocalDate(now)}>
       <NowContext value={now}>{children}</NowContext>

@@ -11,7 +11,8 @@ const SELECT_SUMMARIES = `
     (SELECT fileUri FROM medicinePhotos WHERE medicineId = medicines.id
      ORDER BY sortOrder LIMIT 1) AS thumbnailUri,
     (SELECT total(amount) FROM doseEvents
-     WHERE medicineId = medicines.id AND takenAt > medicines.stockCountedAt) AS amountTakenSinceCount,
+     WHERE medicines.stockAmount IS NOT NULL AND medicineId = medicines.id
+       AND takenAt > medicines.stockCountedAt) AS amountTakenSinceCount,
     (SELECT total(amount) FROM doseEvents
      WHERE medicineId = medicines.id AND scheduledLocalDateTime >= ?1
        AND status = 'pending') AS amountPendingToday,

@@ -12,11 +12,7 @@ import {
   joinDateTime,
   toInstant,
   toLocalDate,
-  toLocalDateTime,
 } from '../domain/time';
-
-// No time zone has a DST transition on this date, so every time of day exists.
-const TIME_PICKER_DATE = '2024-01-15';
 
 function toDateObject(localDateTime) {
   return new Date(toInstant(localDateTime));
@@ -24,13 +20,13 @@ function toDateObject(localDateTime) {
 
 function toPickerValue(mode, value) {
   if (mode === 'time') {
-    return toDateObject(joinDateTime(TIME_PICKER_DATE, value));
+    return new Date(`2024-01-01T${value}:00Z`);
   }
   return toDateObject(joinDateTime(value, '12:00'));
 }
 
 function fromPickerValue(mode, pickerValue) {
-  return mode === 'time' ? getTimePart(toLocalDateTime(pickerValue)) : toLocalDate(pickerValue);
+  return mode === 'time' ? getTimePart(pickerValue.toISOString()) : toLocalDate(pickerValue);
 }
 
 /**
@@ -54,6 +50,8 @@ export function DateTimeInput({
 
   const pickerProps = {
     mode,
+    // In UTC every time of day exists, and Hermes and the picker cannot disagree on the offset.
+    timeZoneName: mode === 'time' ? 'UTC' : undefined,
     minimumDate: minimumDate && toDateObject(getStartOfDay(minimumDate)),
     maximumDate: maximumDate && toDateObject(getEndOfDay(maximumDate)),
   };

@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { getCalendars, getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance, BackHandler, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler, Linking } from 'react-native';
 
 const EXPO_MONDAY = 2;
 
@@ -26,12 +26,9 @@ export function createDevice() {
       };
     },
 
-    /** Hermes caches the time zone, so Date keeps using the old one until the runtime restarts. */
-    async reloadIfTimeZoneChanged() {
-      if (getTimeZone() !== launchTimeZone) {
-        await reloadAppAsync('Time zone changed');
-      }
-    },
+    /** Hermes caches the time zone, so Date keeps using the old one until the app reloads. */
+    hasTimeZoneChanged: () => getTimeZone() !== launchTimeZone,
+    reloadApp: () => reloadAppAsync(),
 
     /** Applies the theme to native views: pickers, the keyboard and the root background. */
     applyTheme(themeMode, backgroundColor) {
@@ -48,6 +45,7 @@ export function createDevice() {
       return () => subscription.remove();
     },
 
+    moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     hideSplashScreen: () => hide(),
     openSystemSettings: () => Linking.openSettings(),
   };

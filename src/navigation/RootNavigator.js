@@ -40,7 +40,12 @@ const MAIN_ROUTES = [
 
 // A route with `isModal` slides up but stays a card in the stack. A native modal would be presented
 // above the toasts and sheets, and iOS would refuse to present a dialog from beneath it.
-const MODAL_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 250 };
+const MODAL_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: 250,
+  // On iOS 26 a swipe anywhere goes back, which would close a form or a zoomed photo.
+  fullScreenGestureEnabled: false,
+};
 
 export function RootNavigator() {
   const { colors, isDark } = useTheme();

@@ -14,7 +14,7 @@ const TAB_ICONS = {
   Settings: 'cog',
 };
 
-function TabButton({ name, isSelected, onPress }) {
+function TabButton({ name, hint, isSelected, onPress }) {
   const styles = useStyles(createStyles);
   const color = isSelected ? 'brand' : 'textMuted';
   return (
@@ -22,6 +22,8 @@ function TabButton({ name, isSelected, onPress }) {
       role="tab"
       aria-label={name}
       aria-selected={isSelected}
+      // iOS has no trait for the role.
+      accessibilityHint={hint}
       onPress={onPress}
       style={[styles.tab, isSelected && styles.selectedTab]}
     >
@@ -49,6 +51,7 @@ export function TabBar({ state, navigation, insets }) {
           <TabButton
             key={key}
             name={name}
+            hint={`Tab ${index + 1} of ${state.routes.length}`}
             isSelected={index === state.index}
             onPress={() => navigation.navigate(name)}
           />

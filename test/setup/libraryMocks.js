@@ -6,3 +6,4 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./modalMock'));

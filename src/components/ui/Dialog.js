@@ -6,19 +6,19 @@ import { Card } from './Card';
 import { IconSquare } from './IconSquare';
 import { Text } from './Text';
 
-/** A centred modal card that is open while it is mounted. */
-export function Dialog({ icon, tone, title, message, onCancel, children }) {
+/** A centred modal card that is open while it is mounted. Other props go to the Modal. */
+export function Dialog({ icon, tone, title, message, onCancel, children, ...modalProps }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
 
   return (
-    // Not animated: iOS drops a modal that is presented while another is still being dismissed.
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onCancel}
+      {...modalProps}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView

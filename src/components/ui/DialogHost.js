@@ -1,4 +1,5 @@
 import { createContext, useContext, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { z } from 'zod/v3';
 
 import { useServices } from '../../contexts/ServicesContext';
@@ -44,6 +45,24 @@ function createDialogRequests(showDialog) {
   };
 }
 
+// iOS drops a dialog, picker or share sheet that is presented while another is being dismissed, so
+// there the result waits for onDismiss. Android has no such event and needs none.
+function RequestedDialog({ dialog: { Component, props }, onClosed }) {
+  const [answer, setAnswer] = useState(null);
+
+  if (Platform.OS !== 'ios') {
+    return <Component {...props} onResolve={onClosed} />;
+  }
+  return (
+    <Component
+      {...props}
+      visible={answer === null}
+      onResolve={(result) => setAnswer({ result })}
+      onDismiss={() => onClosed(answer?.result ?? null)}
+    />
+  );
+}
+
 /** Shows the dialogs requested through useDialog, one at a time and in order. */
 export function DialogHost({ children }) {
   const { createId } = useServices();
@@ -69,7 +88,7 @@ export function DialogHost({ children }) {
   return (
     <DialogContext value={dialogRequests}>
       {children}
-      {dialog && <dialog.Component key={dialog.id} {...dialog.props} onResolve={resolveDialog} />}
+      {dialog && <RequestedDialog key={dialog.id} dialog={dialog} onClosed={resolveDialog} />}
     </DialogContext>
   );
 }

@@ -6,13 +6,16 @@ import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
 
-/** A single choice among two or three `options`, each `{ value, label }`. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+/**
+ * A single choice among two or three `options`, each `{ value, label }`. It fills its parent: Yoga
+ * resolves the segments' percentages against that, so a margin here would make them wrap.
+ */
+export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles(createStyles);
   const minWidth = `${Math.floor(99 / options.length)}%`;
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

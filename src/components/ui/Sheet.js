@@ -45,6 +45,7 @@ export function Sheet({ title, subtitle, leading, onClose, children }) {
   const insets = useSafeAreaInsets();
   const isNarrowLayout = useIsNarrowLayout();
   const modalRef = useRef(null);
+  const titleRef = useRef(null);
   const handleBackPress = useEffectEvent(onClose);
   useSheetRegistration();
 
@@ -54,9 +55,17 @@ export function Sheet({ title, subtitle, leading, onClose, children }) {
     return device.interceptBackButton(() => handleBackPress());
   }, [device]);
 
-  // onDismiss also fires at the end of the exit animation that follows an unmount.
+  // After an unmount the library plays the exit animation, and then calls onDismiss.
+  const isExiting = () => modalRef.current === null;
+
+  function focusTitle(snapIndex) {
+    if (snapIndex === 0 && titleRef.current) {
+      device.moveScreenReaderFocus(titleRef.current);
+    }
+  }
+
   function handleDismiss() {
-    if (modalRef.current) {
+    if (!isExiting()) {
       onClose();
     }
   }
@@ -72,6 +81,7 @@ export function Sheet({ title, subtitle, leading, onClose, children }) {
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
@@ -80,12 +90,14 @@ export function Sheet({ title, subtitle, leading, onClose, children }) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
+          // Otherwise a second tap could hit another button as it slides down under the finger.
+          onStartShouldSetResponderCapture={isExiting}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <Row gap="md">
             {!isNarrowLayout && leading}
             <Column isFlexible>
-              <Text role="heading" variant="title">
+              <Text ref={titleRef} role="heading" variant="title">
                 {preventNumberBreaks(title)}
               </Text>
               {subtitle && (

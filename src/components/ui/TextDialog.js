@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { ChoiceDialog } from './ChoiceDialog';
 import { FieldFrame } from './FieldFrame';
@@ -15,6 +15,7 @@ export function TextDialog({
   onResolve,
   ...props
 }) {
+  const inputRef = useRef(null);
   const [text, setText] = useState(initialText);
   const [error, setError] = useState();
 
@@ -36,11 +37,13 @@ export function TextDialog({
     <ChoiceDialog
       choices={[{ label: confirmLabel, variant: confirmVariant, onPress: submitText }]}
       onResolve={onResolve}
+      // On Android, autoFocus runs before the dialog's window can show a keyboard.
+      onShow={() => inputRef.current?.focus()}
       {...props}
     >
       <FieldFrame label={label} error={error}>
         <TextInput
-          autoFocus
+          ref={inputRef}
           aria-label={label}
           value={text}
           hasError={Boolean(error)}

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const SHORT_DURATION_MS = 4000;
@@ -15,6 +15,8 @@ export function showToast(message, { onUndo } = {}) {
 }
 
 export function showErrorToast(message) {
+  // On Android the library does not lift a toast above the keyboard.
+  Keyboard.dismiss();
   presentToast('error', message, LONG_DURATION_MS);
 }
 

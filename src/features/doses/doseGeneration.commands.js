@@ -73,7 +73,10 @@ export async function refreshDoseEvents(context) {
   const { database, now } = context;
   await applyTimeZoneToPendingDoses(database);
   await generateDoseEvents(context);
-  await markDosesMissedThrough(database, getMissedCutoff(now));
+  // Until the app reloads, the deadlines would be those of the previous time zone.
+  if (!context.services.device.hasTimeZoneChanged()) {
+    await markDosesMissedThrough(database, getMissedCutoff(now));
+  }
 }
 
 /** Returns the next midnight, or the next future missed deadline when that is earlier. */
@@ -87,7 +90,6 @@ export async function getNextRefreshInstant({ database, now }) {
 /**
  * Makes the pending doses of the given medicines match what is stored for them. Call it after
  * creating, editing, archiving, pausing, resuming or importing them. It marks nothing missed.
- * Returns the ids of the medicines whose schedules take effect tomorrow.
  */
 export async function reconcileDoseEvents({ database, services, now }, medicineIds) {
   const today = toLocalDate(now);
@@ -118,5 +120,4 @@ export async function reconcileDoseEvents({ database, services, now }, medicineI
       generatedThroughDate: today,
     })),
   );
-  return plans.filter((plan) => plan.isDeferred).map((plan) => plan.medicine.id);
 }

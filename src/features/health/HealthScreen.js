@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import {
+  Column,
   FloatingActionButton,
   QueryContent,
   ScrollContent,
@@ -69,13 +70,14 @@ export function HealthScreen({ navigation, route }) {
 
   return (
     <TabScreen title="Health" subtitle={subtitle}>
-      <SegmentedControl
-        label="Health records"
-        options={SEGMENT_OPTIONS}
-        value={segment}
-        onChange={setSegment}
-        style={styles.segments}
-      />
+      <Column style={styles.segments}>
+        <SegmentedControl
+          label="Health records"
+          options={SEGMENT_OPTIONS}
+          value={segment}
+          onChange={setSegment}
+        />
+      </Column>
       {isVitals ? (
         <>
           <VitalsSegment

@@ -1,7 +1,8 @@
 import { ReportLinkRow } from '../../components/ReportLinkRow';
-import { LabeledGroup, ListRow, RowGroup, ScrollContent } from '../../components/ui';
+import { Column, LabeledGroup, ListRow, RowGroup, ScrollContent } from '../../components/ui';
 import { useToday } from '../../contexts/ClockContext';
 import { countDaysBetween, toLocalDate } from '../../domain/time';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useSettings } from '../../store/settings.api';
 import { TabScreen } from '../profiles/TabScreen';
 import { ReminderSettingsRow } from '../reminders/ReminderSettingsRow';
@@ -56,6 +57,7 @@ function describeLastExport(lastExportAt, today) {
 export function SettingsScreen({ navigation }) {
   const { lastExportAt } = useSettings();
   const today = useToday();
+  const isNarrowLayout = useIsNarrowLayout();
 
   return (
     <TabScreen title="Settings" subtitle="For everyone on this phone">
@@ -90,12 +92,9 @@ export function SettingsScreen({ navigation }) {
                 icon={icon}
                 title={title}
                 accessory={
-                  <SettingChoice
-                    name={name}
-                    label={`${title} unit`}
-                    options={options}
-                    style={styles.unitChoice}
-                  />
+                  <Column style={isNarrowLayout ? styles.stackedUnitChoice : styles.unitChoice}>
+                    <SettingChoice name={name} label={`${title} unit`} options={options} />
+                  </Column>
                 }
               />
             ))}

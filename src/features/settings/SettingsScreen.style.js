@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  unitChoice: { minWidth: 152, flexWrap: 'nowrap' },
+  unitChoice: { width: 152 },
+  stackedUnitChoice: { width: '100%' },
 });

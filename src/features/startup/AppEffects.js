@@ -13,6 +13,12 @@ const FAILED_WRITE_LISTENER = {
   effect: (action) => showErrorToast(action.payload.userMessage),
 };
 
+function reloadIfTimeZoneChanged(device) {
+  if (device.hasTimeZoneChanged()) {
+    device.reloadApp();
+  }
+}
+
 /** The effects that last as long as the UI and belong to no feature. */
 export function AppEffects() {
   const { device } = useServices();
@@ -25,7 +31,9 @@ export function AppEffects() {
     deleteUnusedFiles();
   }, [deleteUnusedFiles]);
 
-  useForegroundEffect(device.reloadIfTimeZoneChanged);
+  // On mount too: on Android a reminder can start the runtime long before the UI opens.
+  useEffect(() => reloadIfTimeZoneChanged(device), [device]);
+  useForegroundEffect(() => reloadIfTimeZoneChanged(device));
 
   return null;
 }

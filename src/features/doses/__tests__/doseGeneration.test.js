@@ -156,6 +156,15 @@ describe('time zone change', () => {
     });
   });
 
+  it('marks nothing missed while the runtime still has the old time zone', async () => {
+    const app = await createAppWithTimes(['08:00']);
+    app.services.device.hasTimeZoneChanged.mockReturnValue(true);
+
+    await refreshDosesAt(app, '2027-01-12T21:00');
+
+    expect(await listDoseStatuses(app)).toEqual(['2027-01-12T08:00 pending']);
+  });
+
   it('leaves a taken dose unchanged', async () => {
     const app = await createAppWithTimes(['08:00']);
     await takeDoseOnTime(app, '2027-01-12T08:00');

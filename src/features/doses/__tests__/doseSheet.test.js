@@ -125,7 +125,7 @@ it('defaults a missed dose of an earlier day to its scheduled time', async () =>
   });
   await selectOption(/^Sun 10/);
 
-  await pressButton(/Missed, dose at 08:00/);
+  await pressButton(/Missed, dose Sunday at 08:00/);
   await pressButton('Mark as taken');
 
   expect(await findDose(app, scheduledLocalDateTime)).toMatchObject({

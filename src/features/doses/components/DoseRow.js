@@ -47,6 +47,7 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, hasIcon, sho
   const remark = joinDetails([isTakenOnTap && medicine.usage, note]);
   const expiryText = isTakenOnTap && describeExpiry(medicine, formatter, today);
   const amountText = joinDetails([showsScheduledTime && scheduledTime, amount]);
+  const hasRoomForStatus = hasIcon && amountText === amount;
   // The visible text in its own order, for voice control, and then the time that the group shows.
   const labelParts = [fullName, amountText, statusText, remark, expiryText, `dose ${timePhrase}`];
   const openSheet = () => setIsSheetOpen(true);
@@ -73,7 +74,7 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, hasIcon, sho
       >
         <Text variant="caption" color="textMuted">
           {amountText}
-          {' · '}
+          {hasRoomForStatus ? ' · ' : '\n'}
           <Text
             variant={status === 'pending' ? 'caption' : 'captionStrong'}
             color={DOSE_STATUS_DISPLAY[status].color}

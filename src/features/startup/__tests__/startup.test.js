@@ -81,10 +81,22 @@ it('deletes a photo file that has no row at launch', async () => {
   expect(await photoStorage.listFileUris()).toEqual([]);
 });
 
-it('checks the time zone on return to the foreground', async () => {
-  const app = await renderApp();
+describe('after a time zone change', () => {
+  it('reloads on return to the foreground', async () => {
+    const { device } = (await renderApp()).services;
+    device.hasTimeZoneChanged.mockReturnValue(true);
 
-  await returnToForeground();
+    await returnToForeground();
 
-  expect(app.services.device.reloadIfTimeZoneChanged).toHaveBeenCalled();
+    expect(device.reloadApp).toHaveBeenCalledTimes(1);
+  });
+
+  it('reloads when the UI mounts in a runtime that started earlier', async () => {
+    const app = await createTestApp();
+    app.services.device.hasTimeZoneChanged.mockReturnValue(true);
+
+    await mountApp(app);
+
+    expect(app.services.device.reloadApp).toHaveBeenCalledTimes(1);
+  });
 });
