@@ -5,6 +5,7 @@ import { useStyles } from '../../contexts/ThemeContext';
 import { Card } from './Card';
 import { IconSquare } from './IconSquare';
 import { Text } from './Text';
+import { TouchBlocker } from './TouchBlocker';
 
 /** A centred modal card that is open while it is mounted. Other props go to the Modal. */
 export function Dialog({ icon, tone, title, message, onCancel, children, ...modalProps }) {
@@ -36,6 +37,7 @@ export function Dialog({ icon, tone, title, message, onCancel, children, ...moda
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>
+      <TouchBlocker />
     </Modal>
   );
 }

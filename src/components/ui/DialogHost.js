@@ -6,6 +6,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { normalizeText } from '../../domain/text';
 import { ChoiceDialog } from './ChoiceDialog';
 import { TextDialog } from './TextDialog';
+import { TouchBlocker } from './TouchBlocker';
 
 const DialogContext = createContext(null);
 
@@ -67,6 +68,7 @@ function RequestedDialog({ dialog: { Component, props }, onClosed }) {
 export function DialogHost({ children }) {
   const { createId } = useServices();
   const [queue, setQueue] = useState([]);
+  const [lastClosedId, setLastClosedId] = useState(null);
 
   const dialogRequests = useMemo(() => {
     function showDialog(Component, props) {
@@ -82,12 +84,14 @@ export function DialogHost({ children }) {
 
   function resolveDialog(result) {
     setQueue((dialogs) => dialogs.filter(({ id }) => id !== dialog.id));
+    setLastClosedId(dialog.id);
     dialog.resolve(result);
   }
 
   return (
     <DialogContext value={dialogRequests}>
       {children}
+      {lastClosedId && <TouchBlocker key={lastClosedId} />}
       {dialog && <RequestedDialog key={dialog.id} dialog={dialog} onClosed={resolveDialog} />}
     </DialogContext>
   );

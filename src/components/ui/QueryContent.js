@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../contexts/ThemeContext';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
 
@@ -11,12 +11,7 @@ const SKELETON_HEIGHTS = [96, 136, 136];
 
 function LoadingState() {
   const styles = useStyles(createStyles);
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timerId = setTimeout(() => setIsVisible(true), SKELETON_DELAY_MS);
-    return () => clearTimeout(timerId);
-  }, []);
+  const isVisible = useHasElapsed(SKELETON_DELAY_MS);
 
   if (!isVisible) {
     return null;

@@ -55,17 +55,15 @@ export function Sheet({ title, subtitle, leading, onClose, children }) {
     return device.interceptBackButton(() => handleBackPress());
   }, [device]);
 
-  // After an unmount the library plays the exit animation, and then calls onDismiss.
-  const isExiting = () => modalRef.current === null;
-
   function focusTitle(snapIndex) {
     if (snapIndex === 0 && titleRef.current) {
       device.moveScreenReaderFocus(titleRef.current);
     }
   }
 
+  // onDismiss also fires at the end of the exit animation that follows an unmount.
   function handleDismiss() {
-    if (!isExiting()) {
+    if (modalRef.current) {
       onClose();
     }
   }
@@ -90,8 +88,6 @@ export function Sheet({ title, subtitle, leading, onClose, children }) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          // Otherwise a second tap could hit another button as it slides down under the finger.
-          onStartShouldSetResponderCapture={isExiting}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <Row gap="md">

@@ -1,31 +1,41 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useReducer } from 'react';
 
 import { Column } from './Layout';
 import { hideToast } from './toast';
+import { TouchBlocker } from './TouchBlocker';
 
-const SetSheetCountContext = createContext(null);
+const AddOpenCountContext = createContext(null);
+
+function applyOpenCountChange({ openCount, changeCount }, delta) {
+  return { openCount: openCount + delta, changeCount: changeCount + 1 };
+}
 
 /** Renders sheets above `children`, and hides `children` from screen readers while one is open. */
 export function SheetHost({ children }) {
-  const [sheetCount, setSheetCount] = useState(0);
+  const [{ openCount, changeCount }, addOpenCount] = useReducer(applyOpenCountChange, {
+    openCount: 0,
+    changeCount: 0,
+  });
+
   return (
-    <SetSheetCountContext value={setSheetCount}>
+    <AddOpenCountContext value={addOpenCount}>
       <BottomSheetModalProvider>
-        <Column isFlexible collapsable={false} aria-hidden={sheetCount > 0}>
+        <Column isFlexible collapsable={false} aria-hidden={openCount > 0}>
           {children}
         </Column>
       </BottomSheetModalProvider>
-    </SetSheetCountContext>
+      {changeCount > 0 && <TouchBlocker key={changeCount} />}
+    </AddOpenCountContext>
   );
 }
 
 export function useSheetRegistration() {
-  const setSheetCount = useContext(SetSheetCountContext);
+  const addOpenCount = useContext(AddOpenCountContext);
   useEffect(() => {
     // A toast would cover the sheet's last button with its Undo.
     hideToast();
-    setSheetCount((count) => count + 1);
-    return () => setSheetCount((count) => count - 1);
-  }, [setSheetCount]);
+    addOpenCount(1);
+    return () => addOpenCount(-1);
+  }, [addOpenCount]);
 }
