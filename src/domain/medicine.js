@@ -36,6 +36,11 @@ export function isCourseFinished({ schedules }, today) {
   return schedules.length > 0 && schedules.every(({ endDate }) => endDate && endDate < today);
 }
 
+export function omitEndedSchedules(medicine, today) {
+  const schedules = medicine.schedules.filter(({ endDate }) => !endDate || endDate >= today);
+  return { ...medicine, schedules };
+}
+
 /** A medicine is usable through the whole of its expiryDate. */
 export function isExpired({ expiryDate }, date) {
   return Boolean(expiryDate) && expiryDate < date;

@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from './collections';
-import { isCourseFinished } from './medicine';
+import { isCourseFinished, omitEndedSchedules } from './medicine';
 import { normalizeText } from './text';
 
 /** The optional sections of the report, in document order. */
@@ -44,10 +44,7 @@ export function getInactiveReason(medicine, today) {
 export function listCurrentMedicines(medicines, today) {
   return medicines
     .filter((medicine) => getInactiveReason(medicine, today) === null)
-    .map((medicine) => ({
-      ...medicine,
-      schedules: medicine.schedules.filter(({ endDate }) => !endDate || endDate >= today),
-    }));
+    .map((medicine) => omitEndedSchedules(medicine, today));
 }
 
 /**

@@ -4,8 +4,15 @@ import { MedicineRow } from '../../components/MedicineRow';
 import { Banner, Button, LinkButton, RowGroup, Sheet } from '../../components/ui';
 import { useToday } from '../../contexts/ClockContext';
 import { useFormatter } from '../../contexts/FormatterContext';
+import { isCourseFinished, omitEndedSchedules } from '../../domain/medicine';
 import { describeRegimen } from '../../domain/regimen';
 import { useMedicineState } from './useMedicineState';
+
+function describeRemainingRegimen(medicine, formatter, today) {
+  return isCourseFinished(medicine, today)
+    ? 'Course finished'
+    : describeRegimen(omitEndedSchedules(medicine, today), formatter, today).join('\n');
+}
 
 // Lists each regimen, because a prescription may have changed during the pause.
 function ResumeSheet({ medicines, onClose }) {
@@ -20,7 +27,7 @@ function ResumeSheet({ medicines, onClose }) {
           <MedicineRow
             key={medicine.id}
             medicine={medicine}
-            subtitle={describeRegimen(medicine, formatter, today).join('\n')}
+            subtitle={describeRemainingRegimen(medicine, formatter, today)}
             action={
               <LinkButton
                 label="Resume"

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { startNewMedicine } from '../../../../test/cabinetActions';
+import { buildDoseEvent, buildMedicine } from '../../../../test/builders';
+import { openMedicineForm, startNewMedicine } from '../../../../test/cabinetActions';
 import {
   fillField,
   pressButton,
@@ -102,6 +103,35 @@ it('states a weekly regimen above Save', async () => {
   await selectRepeat('Once a week');
 
   expect(screen.getByText('10 mg every Tuesday at 08:00')).toBeVisible();
+});
+
+it('replaces the day of a weekly medicine instead of adding one', async () => {
+  await renderFormInMilligrams('Methotrexate', '10');
+  await selectRepeat('Once a week');
+
+  await selectOption('Friday');
+
+  expect(screen.getByText('10 mg every Friday at 08:00')).toBeVisible();
+});
+
+describe('a weekly medicine that was taken today', () => {
+  beforeEach(async () => {
+    await renderApp({
+      medicines: [buildMedicine({ schedules: [{ times: ['08:00'], daysOfWeek: [2] }] })],
+      doseEvents: [buildDoseEvent({ status: 'taken' })],
+    });
+    await openMedicineForm('Metformin');
+  });
+
+  it('has no gap warning while its day is unchanged', () => {
+    expect(screen.queryByText(/^Check the gap/)).toBeNull();
+  });
+
+  it('warns when its day moves to tomorrow', async () => {
+    await selectOption('Wednesday');
+
+    expect(screen.getByText('Check the gap: last taken today, next dose tomorrow.')).toBeVisible();
+  });
 });
 
 it('refuses overlapping schedules, naming the day and time', async () => {

@@ -33,7 +33,7 @@ function ScheduleRow({ medicine, schedule }) {
       title={[`${amount} ${frequency}`, times].join(schedule.times.length > 1 ? '\n' : ' ')}
       titleColor={isCurrent ? 'text' : 'textMuted'}
       subtitle={capitalizeText(
-        dateRange || `since ${formatter.formatLongDateWithYear(schedule.startDate)}`,
+        dateRange || `started ${formatter.formatLongDateWithYear(schedule.startDate)}`,
       )}
     />
   );

@@ -22,10 +22,13 @@ function describeAsNeededUse(medicine, formatter, today) {
     : `Last taken ${formatter.formatRelativeDate(date, today)}`;
 }
 
-/** One line per current schedule. Amounts are shown only where they tell schedules apart. */
+/** One line per current schedule. The amount is omitted only when it is always 1. */
 function describeSchedules(medicine, formatter, today) {
   const schedules = listFixedSchedules(medicine);
   const currentSchedules = schedules.filter((schedule) => isScheduleCurrent(schedule, today));
+  const isSingleUnit = schedules.every(
+    (schedule) => (schedule.doseAmount ?? medicine.doseAmount) === 1,
+  );
   const lines = (currentSchedules.length > 0 ? currentSchedules : schedules).map((schedule) => {
     const { amount, frequency, times, dateRange } = getSchedulePhrases(
       medicine,
@@ -33,12 +36,7 @@ function describeSchedules(medicine, formatter, today) {
       formatter,
       today,
     );
-    const phrases = [
-      schedules.length > 1 && amount,
-      frequency,
-      times,
-      preventNumberBreaks(dateRange),
-    ];
+    const phrases = [!isSingleUnit && amount, frequency, times, preventNumberBreaks(dateRange)];
     return capitalizeText(phrases.filter(Boolean).join(' '));
   });
   return lines.join('\n');

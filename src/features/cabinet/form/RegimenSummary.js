@@ -3,9 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '../../../components/ui';
 import { useToday } from '../../../contexts/ClockContext';
 import { useFormatter } from '../../../contexts/FormatterContext';
-import { planDoseReconciliation } from '../../../domain/doseReconciliation';
 import { isAsNeeded, isMedicineActive } from '../../../domain/medicine';
 import { describeRegimen, getSchedulePhrases } from '../../../domain/regimen';
+import { previewRegimenChange } from '../../../domain/regimenChange';
+import { getDatePart } from '../../../domain/time';
 import { useDraftRegimen } from './useDraftRegimen';
 
 function SummaryLine(props) {
@@ -34,9 +35,35 @@ function RegimenLines({ regimen }) {
   });
 }
 
+function ChangeWarning({ detail: { medicine, scheduledDoses }, regimen }) {
+  const { formatRelativeDate } = useFormatter();
+  const today = useToday();
+  const { isDeferred, earlyDoseDate } = previewRegimenChange(
+    { ...medicine, ...regimen },
+    scheduledDoses,
+    today,
+  );
+
+  return (
+    <>
+      {isDeferred && (
+        <SummaryLine variant="captionStrong" color="warning">
+          This starts tomorrow. Today’s doses stay as they are.
+        </SummaryLine>
+      )}
+      {earlyDoseDate && (
+        <SummaryLine variant="captionStrong" color="danger">
+          Check the gap: last taken{' '}
+          {formatRelativeDate(getDatePart(medicine.lastTakenLocalDateTime), today)}, next dose{' '}
+          {formatRelativeDate(earlyDoseDate, today)}.
+        </SummaryLine>
+      )}
+    </>
+  );
+}
+
 /** States the regimen above Save. `detail` is undefined for a new medicine. */
 export function RegimenSummary({ detail }) {
-  const today = useToday();
   const { regimen, errorMessage } = useDraftRegimen();
 
   if (!regimen) {
@@ -45,21 +72,13 @@ export function RegimenSummary({ detail }) {
     );
   }
 
-  const isDeferred =
-    detail &&
-    isMedicineActive(detail.medicine) &&
-    planDoseReconciliation({ ...detail.medicine, ...regimen }, detail.scheduledDoses, today)
-      .isDeferred;
-
   return (
     <>
       <ScrollView tabIndex={0} persistentScrollbar style={styles.lines}>
         <RegimenLines regimen={regimen} />
       </ScrollView>
-      {isDeferred && (
-        <SummaryLine variant="captionStrong" color="warning">
-          This starts tomorrow. Today’s doses stay as they are.
-        </SummaryLine>
+      {detail && isMedicineActive(detail.medicine) && (
+        <ChangeWarning detail={detail} regimen={regimen} />
       )}
     </>
   );

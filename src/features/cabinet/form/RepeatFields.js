@@ -12,7 +12,6 @@ const REPEAT_OPTIONS = [
     label: 'On these days',
     hint: 'Every day, or the days you choose',
   },
-  // A shortcut to 'weekdays' with one day selected, not a mode of its own.
   { value: 'weekly', icon: 'calendar-day', label: 'Once a week', hint: 'On one day each week' },
   {
     value: 'interval',
@@ -32,13 +31,11 @@ const REPEAT_OPTIONS = [
 export function RepeatFields({ path }) {
   const { getValues, setValue } = useFormContext();
   const [repeatMode, daysOfWeek] = useWatch({ name: [`${path}.repeatMode`, `${path}.daysOfWeek`] });
-  const selectedOption =
-    repeatMode === 'weekdays' && daysOfWeek.length === 1 ? 'weekly' : repeatMode;
 
   function selectOption(option) {
     const isWeekly = option === 'weekly';
     const startWeekday = getIsoWeekday(getValues(`${path}.startDate`));
-    setValue(`${path}.repeatMode`, isWeekly ? 'weekdays' : option, { shouldDirty: true });
+    setValue(`${path}.repeatMode`, option, { shouldDirty: true });
     setValue(`${path}.daysOfWeek`, isWeekly ? [startWeekday] : ISO_WEEKDAYS, { shouldDirty: true });
   }
 
@@ -48,7 +45,7 @@ export function RepeatFields({ path }) {
         <SelectButton
           label="Repeats"
           options={REPEAT_OPTIONS}
-          value={selectedOption}
+          value={repeatMode}
           onChange={selectOption}
         />
       </FieldFrame>
@@ -80,7 +77,7 @@ export function RepeatFields({ path }) {
       )}
       {/* An imported cycle can also be limited to some weekdays. */}
       {(repeatMode === 'weekdays' || daysOfWeek.length < ISO_WEEKDAYS.length) && (
-        <WeekdaysField name={`${path}.daysOfWeek`} />
+        <WeekdaysField name={`${path}.daysOfWeek`} isSingleChoice={repeatMode === 'weekly'} />
       )}
     </>
   );

@@ -9,7 +9,7 @@ import { ISO_WEEKDAYS } from '../../../domain/time';
 // Fixed, because a locale's own abbreviations may not differ within two letters.
 const WEEKDAY_INITIALS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 
-function WeekdayToggle({ weekday, daysOfWeek, onChange }) {
+function WeekdayToggle({ weekday, daysOfWeek, isSingleChoice, onChange }) {
   const formatter = useFormatter();
   const styles = useStyles(createStyles);
   const isSelected = daysOfWeek.includes(weekday);
@@ -19,10 +19,10 @@ function WeekdayToggle({ weekday, daysOfWeek, onChange }) {
 
   return (
     <Touchable
-      role="checkbox"
+      role={isSingleChoice ? 'radio' : 'checkbox'}
       aria-label={formatter.formatIsoWeekday(weekday)}
       aria-checked={isSelected}
-      onPress={() => onChange(toggledDays)}
+      onPress={() => onChange(isSingleChoice ? [weekday] : toggledDays)}
       style={styles.target}
     >
       <Column style={[styles.circle, isSelected && styles.selectedCircle]}>
@@ -34,14 +34,20 @@ function WeekdayToggle({ weekday, daysOfWeek, onChange }) {
   );
 }
 
-export function WeekdaysField({ name }) {
+export function WeekdaysField({ name, isSingleChoice }) {
   const styles = useStyles(createStyles);
   return (
     <FormField name={name}>
       {({ value, onChange }) => (
         <Row role="group" aria-label="Days of the week" style={styles.row}>
           {ISO_WEEKDAYS.map((weekday) => (
-            <WeekdayToggle key={weekday} weekday={weekday} daysOfWeek={value} onChange={onChange} />
+            <WeekdayToggle
+              key={weekday}
+              weekday={weekday}
+              daysOfWeek={value}
+              isSingleChoice={isSingleChoice}
+              onChange={onChange}
+            />
           ))}
         </Row>
       )}

@@ -46,7 +46,7 @@ const sharedScheduleSchema = scheduleFieldsSchema
 // The unions validate only the fields that the chosen mode shows.
 const fixedScheduleSchema = z
   .discriminatedUnion('repeatMode', [
-    sharedScheduleSchema.extend({ repeatMode: z.literal('weekdays') }),
+    sharedScheduleSchema.extend({ repeatMode: z.enum(['weekdays', 'weekly']) }),
     sharedScheduleSchema.extend({
       repeatMode: z.literal('interval'),
       intervalDays: createDayCountSchema(1),

@@ -36,9 +36,9 @@ export function createDefaultMedicine({ profileId, color, today }) {
   };
 }
 
-function getRepeatValues({ cycleActiveDays, cycleInactiveDays }) {
+function getRepeatValues({ daysOfWeek, cycleActiveDays, cycleInactiveDays }) {
   if (cycleActiveDays === null) {
-    return { repeatMode: 'weekdays' };
+    return { repeatMode: daysOfWeek.length === 1 ? 'weekly' : 'weekdays' };
   }
   if (cycleActiveDays === 1) {
     return { repeatMode: 'interval', intervalDays: String(cycleInactiveDays + 1) };
@@ -97,7 +97,8 @@ export function toFormValues(medicine, formatter, today) {
 /** Values for a schedule beside `previous`: on the weekdays it leaves free, or at another time. */
 export function createParallelSchedule(previous) {
   const freeWeekdays = ISO_WEEKDAYS.filter((weekday) => !previous.daysOfWeek.includes(weekday));
-  if (freeWeekdays.length > 0) {
+  // A weekly medicine must not gain the other six days by default.
+  if (previous.repeatMode === 'weekdays' && freeWeekdays.length > 0) {
     return { ...previous, scheduleId: null, daysOfWeek: freeWeekdays };
   }
   return { ...previous, scheduleId: null, times: [suggestTime(previous.times)] };
