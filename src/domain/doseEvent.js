@@ -23,6 +23,11 @@ export function isRecordedDose({ status }) {
   return status === 'taken' || status === 'skipped';
 }
 
+/** True for a dose that the app generated and no user changed. */
+export function isAutomaticDose(dose) {
+  return dose.updatedAt === null && !isRecordedDose(dose);
+}
+
 export function getDoseLocalDateTime(doseEvent) {
   return doseEvent.scheduledLocalDateTime ?? doseEvent.takenLocalDateTime;
 }

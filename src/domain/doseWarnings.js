@@ -9,7 +9,7 @@ import {
   toLocalDateTime,
 } from './time';
 
-const DUPLICATE_WINDOW_MINUTES = 30;
+export const DUPLICATE_WINDOW_MINUTES = 30;
 
 /** The distance from a dose within which the medicine's other doses can cause a warning. */
 export function getWarningWindowMinutes({ minIntervalMinutes }) {

@@ -1,5 +1,5 @@
 import { sortBy } from '../collections';
-import { formatMedicineName, isMedicineActive } from '../medicine';
+import { formatMedicineName, hasReminders, isMedicineActive } from '../medicine';
 import { describeRegimen } from '../regimen';
 import { capitalizeText, formatList } from '../text';
 
@@ -16,11 +16,14 @@ const DETAIL_LABELS = Object.entries({
 });
 
 /** Returns one phrase per schedule, or the state of a medicine that has no doses. */
-function describePrescription(medicine, formatter, today) {
+export function describePrescription(medicine, formatter, today) {
   if (!isMedicineActive(medicine)) {
     return [medicine.archived ? 'archived' : 'paused'];
   }
-  const schedules = sortBy(medicine.schedules, (schedule) => schedule.startDate);
+  const schedules = sortBy(
+    medicine.schedules,
+    ({ startDate, times, daysOfWeek }) => `${startDate} ${times} ${daysOfWeek}`,
+  );
   return describeRegimen({ ...medicine, schedules }, formatter, today);
 }
 
@@ -33,10 +36,6 @@ function comparePhrases(previousPhrases, currentPhrases) {
     ...addedPhrases.map((phrase) => ({ text: `Now ${phrase}`, isEmphasized: true })),
     ...keptPhrases.map((phrase) => ({ text: `Still ${phrase}` })),
   ];
-}
-
-function hasReminders(medicine) {
-  return medicine.schedules.some((schedule) => schedule.remindersOn);
 }
 
 function describeChangedDetails(previous, current) {

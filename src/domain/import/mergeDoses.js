@@ -1,8 +1,13 @@
 import { sortBy } from '../collections';
-import { getDoseDate, getMissedDeadline, getPrescribedFields, isExtraDose } from '../doseEvent';
+import {
+  getDoseDate,
+  getMissedDeadline,
+  getPrescribedFields,
+  isAutomaticDose,
+  isExtraDose,
+} from '../doseEvent';
 import { planDoseReconciliation } from '../doseReconciliation';
 import { hasChangedFields } from '../records';
-import { isAutomaticDose } from './precedence';
 import { findPlannedDose, listSupersededMatches } from './supersededDoses';
 
 /** Returns the amount, doseUnit and strength that the newer side has for a dose, or null. */

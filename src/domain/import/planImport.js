@@ -1,6 +1,8 @@
 import { groupBy, indexById } from '../collections';
 import { mapRecordKinds } from '../exportEnvelope';
 import { hasChangedFields } from '../records';
+import { toLocalDate } from '../time';
+import { findImportConflicts } from './conflicts';
 import { assertMatchingParents } from './integrity';
 import { matchDoses } from './matchDoses';
 import { mergeDoses } from './mergeDoses';
@@ -60,9 +62,11 @@ function classifyOutcomes(outcomes) {
  *   updated       `{ previous, current }` for each record to overwrite
  *   removed       the stored records to delete: replaced schedules and superseded automatic doses
  *   skippedCount  the number of the envelope's records that change nothing
- * Each medicine has its `schedules`. Throws InvalidExportError for an id that another record has.
+ * Each medicine has its `schedules`, and `conflicts` is the result of findImportConflicts.
+ * Throws InvalidExportError for an id that another record has.
  */
-export function planImport(envelope, storedRecords, today) {
+export function planImport(envelope, storedRecords, now) {
+  const today = toLocalDate(now);
   assertMatchingParents(envelope, storedRecords);
   const storedMedicinesById = indexById(nestSchedules(storedRecords));
   const doseMatchesByMedicineId = groupBy(
@@ -86,5 +90,8 @@ export function planImport(envelope, storedRecords, today) {
     vitals: mergeById(storedRecords.vitals, envelope.vitals),
     symptoms: mergeById(storedRecords.symptoms, envelope.symptoms),
   };
-  return mapRecordKinds((kind) => classifyOutcomes(outcomes[kind]));
+  return {
+    ...mapRecordKinds((kind) => classifyOutcomes(outcomes[kind])),
+    conflicts: findImportConflicts(medicines, now),
+  };
 }

@@ -1,4 +1,4 @@
-import { mapRecordKinds } from '../exportEnvelope';
+import { mapRecordKinds, RECORD_KINDS } from '../exportEnvelope';
 import { sortByName } from '../medicine';
 import { normalizeText } from '../text';
 
@@ -8,7 +8,7 @@ export function summarizeImport(plan, envelope, storedProfiles) {
   return {
     exportedAt: envelope.exportedAt,
     profiles: envelope.profiles.map(({ id, name }) => ({ id, name })),
-    hasChanges: Object.values(plan).some(
+    hasChanges: RECORD_KINDS.map((kind) => plan[kind]).some(
       ({ added, updated, removed }) => added.length + updated.length + removed.length > 0,
     ),
     counts: mapRecordKinds((kind) => ({
@@ -16,6 +16,7 @@ export function summarizeImport(plan, envelope, storedProfiles) {
       updatedCount: plan[kind].updated.length,
       skippedCount: plan[kind].skippedCount,
     })),
+    conflicts: plan.conflicts,
     removedDoseCount: plan.doseEvents.removed.length,
     medicineChanges: [
       ...plan.medicines.updated,

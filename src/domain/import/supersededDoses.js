@@ -2,10 +2,9 @@
 // rules find the automatic doses that would double a dose, or count as missed although they were
 // never due. A "match" is an item of matchDoses' result.
 import { groupBy } from '../collections';
-import { getDoseDate, isRecordedDose } from '../doseEvent';
+import { getDoseDate, isAutomaticDose, isRecordedDose } from '../doseEvent';
 import { expandSchedule, listPlannedDoses } from '../schedule';
 import { toLocalDate } from '../time';
-import { isAutomaticDose } from './precedence';
 
 /** `listDoses` is listPlannedDoses or expandSchedule. */
 function findDoseAtSameTime(listDoses, regimen, dose) {

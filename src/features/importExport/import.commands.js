@@ -6,7 +6,6 @@ import { InvalidExportError } from '../../domain/import/importErrors';
 import { planImport } from '../../domain/import/planImport';
 import { listRecordBatches } from '../../domain/import/recordBatches';
 import { summarizeImport } from '../../domain/import/summarizeImport';
-import { toLocalDate } from '../../domain/time';
 import {
   generateDoseEvents,
   reconcileDoseEvents,
@@ -15,7 +14,7 @@ import {
 import { getHousehold, setActiveProfile } from '../profiles/profiles.commands';
 
 async function loadImportPlan({ database, now }, envelope) {
-  return planImport(envelope, await listRecordsToMerge(database, envelope), toLocalDate(now));
+  return planImport(envelope, await listRecordsToMerge(database, envelope), now);
 }
 
 /** Returns `{ summary }`, or `{ refusal: { code, explanation } }` when an id belongs to another record. */

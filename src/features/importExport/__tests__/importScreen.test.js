@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMedicine, buildProfile } from '../../../../test/builders';
+import { buildDoseEvent, buildMedicine, buildProfile } from '../../../../test/builders';
 import { openTab, pressButton, renderApp, runAndSettle } from '../../../../test/renderApp';
 import { buildDailyDoses, buildExportText } from './testDevices';
 
@@ -10,15 +10,15 @@ function buildEditedExport(changes) {
   return buildExportText({ medicines: [buildMedicine({ ...changes, updatedAt: UPDATED_AT })] });
 }
 
-async function openImport() {
-  const app = await renderApp({ medicines: [buildMedicine()] });
+async function openImport(records) {
+  const app = await renderApp({ medicines: [buildMedicine()], ...records });
   await openTab('Settings');
   await pressButton(/^Import/);
   return app;
 }
 
-async function pasteText(text) {
-  const app = await openImport();
+async function pasteText(text, records) {
+  const app = await openImport(records);
   await app.services.clipboard.writeText(text);
   await pressButton('Paste from clipboard');
   return app;
@@ -55,6 +55,37 @@ describe('preview', () => {
 
     expect(screen.getByText('This phone already has SAM')).toBeVisible();
   });
+
+  it('warns about a dose that the two phones took at different times', async () => {
+    const buildTakenDose = (time) =>
+      buildDoseEvent({ status: 'taken', takenLocalDateTime: `2027-01-12T${time}` });
+    const text = buildExportText({
+      medicines: [buildMedicine()],
+      doseEvents: [buildTakenDose('07:30')],
+    });
+
+    await pasteText(text, { doseEvents: [buildTakenDose('08:45')] });
+
+    expect(
+      screen.getByText(/taken today at 08:45 on this phone, and today at 07:30 in the export/),
+    ).toBeVisible();
+  });
+
+  it.each([
+    [{ doseAmount: 2 }, 1],
+    [{ notes: 'Edited here' }, 0],
+  ])(
+    'after the later local edit %j shows %d warnings about the regimen',
+    async (changes, warningCount) => {
+      const text = buildExportText({ medicines: [buildMedicine()] });
+
+      await pasteText(text, { medicines: [buildMedicine({ ...changes, updatedAt: UPDATED_AT })] });
+
+      expect(screen.queryAllByText('Metformin is different in this export')).toHaveLength(
+        warningCount,
+      );
+    },
+  );
 
   it('can be discarded without a write', async () => {
     const app = await pasteText(buildEditedExport({ doseAmount: 2 }));

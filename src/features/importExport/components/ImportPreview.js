@@ -4,6 +4,7 @@ import { useFormatter } from '../../../contexts/FormatterContext';
 import { formatCount, formatList } from '../../../domain/text';
 import { toLocalDate } from '../../../domain/time';
 import { Footnote } from './Footnote';
+import { ImportConflicts } from './ImportConflicts';
 import { ImportCountTable } from './ImportCountTable';
 import { MedicineChangeList } from './MedicineChangeList';
 
@@ -20,6 +21,7 @@ export function ImportPreview({ summary }) {
   const formatter = useFormatter();
   const today = useToday();
   const { hasChanges, duplicateProfileNames, medicineChanges, removedDoseCount } = summary;
+  const hasStoredProfile = summary.counts.profiles.newCount < summary.profiles.length;
 
   return (
     <>
@@ -47,6 +49,7 @@ export function ImportPreview({ summary }) {
           message="Profiles that were created separately are never combined, so you will see the name twice. You can rename or delete one afterwards."
         />
       )}
+      <ImportConflicts {...summary.conflicts} />
       <ImportCountTable counts={summary.counts} />
       {medicineChanges.length > 0 && (
         <MedicineChangeList changes={medicineChanges} profiles={summary.profiles} />
@@ -56,6 +59,9 @@ export function ImportPreview({ summary }) {
           {formatCount(removedDoseCount, 'unanswered dose')} will be removed because a schedule
           changed. Taken and skipped doses stay.
         </Footnote>
+      )}
+      {hasChanges && hasStoredProfile && (
+        <Footnote>Records that you deleted only on this phone will come back.</Footnote>
       )}
       <Footnote>
         {hasChanges
