@@ -6,7 +6,7 @@ import {
   describeDoseWarning,
   findDoseWarnings,
 } from '../../domain/doseWarnings';
-import { formatCount, formatDuration, preventNumberBreaks } from '../../domain/text';
+import { formatCount, formatDuration } from '../../domain/text';
 import { countClockMinutes, countDaysBetween, getDatePart, getLaterValue } from '../../domain/time';
 import { ExpiryNotice } from './ExpiryNotice';
 
@@ -24,9 +24,9 @@ function describeLastDose({ lastTakenAt, lastTakenLocalDateTime }, formatter, no
       ? formatter.formatTimePart(lastTakenLocalDateTime)
       : formatter.formatRelativeDateTime(lastTakenLocalDateTime, today);
   const minuteCount = countClockMinutes(lastTakenAt, now);
-  const elapsedTime =
-    minuteCount === 0 ? 'just now' : `${preventNumberBreaks(formatDuration(minuteCount))} ago`;
-  return `Last taken ${time}, ${elapsedTime}`;
+  const elapsedTime = minuteCount === 0 ? 'just now' : `${formatDuration(minuteCount)} ago`;
+  // On one line, because the second line of "5 h 29 min ago" would read "29 min ago".
+  return `Last taken ${time}, ${elapsedTime.replaceAll(' ', '\u00a0')}`;
 }
 
 function describeDoseCount(doseCount, maxDoseCount) {

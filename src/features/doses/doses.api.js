@@ -1,11 +1,11 @@
 import { baseApi, createQueryFn, createTransactionQueryFn } from '../../store/baseApi';
+import { undoDoseChanges } from './doseChanges.commands';
 import { getNextRefreshInstant, refreshDoseEvents } from './doseGeneration.commands';
 import {
   deleteExtraDose,
   logExtraDose,
   markDosesSkipped,
   markDosesTaken,
-  undoDoseChanges,
   updateDoseEvent,
 } from './doses.commands';
 

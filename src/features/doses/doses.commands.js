@@ -1,12 +1,6 @@
-// A command that records doses returns `{ changes, unconfirmedDoses }`:
-//   changes           [{ previous, current }] for the rows written; the input of undoDoseChanges.
-//                     `previous` is null for a new row and `current` is null for a deleted one.
-//   unconfirmedDoses  [{ doseEvent, medicine, warnings }] for the rows not written. Repeat the
-//                     command with `isConfirmed: true` to write them.
-import { listTakenDoseEvents } from '../../db/doseEventRepository';
+// Each command returns the result that doseChanges.commands.js describes.
 import { listMedicinesByIds } from '../../db/medicineRepository';
 import { doseEventTable, medicineTable } from '../../db/tables';
-import { indexById } from '../../domain/collections';
 import {
   canReturnToPending,
   getDoseDate,
@@ -14,20 +8,12 @@ import {
   isDoseEditable,
   isExtraDose,
   isRecordedDose,
-  reconcilePendingDose,
 } from '../../domain/doseEvent';
-import { findDoseWarnings, getWarningWindowMinutes } from '../../domain/doseWarnings';
 import { UserFacingError } from '../../domain/errors';
-import { isAutomaticDose } from '../../domain/import/precedence';
 import { hasChangedFields } from '../../domain/records';
 import { findScheduledDose } from '../../domain/schedule';
-import {
-  addMinutes,
-  getDatePart,
-  toInstant,
-  toLocalDate,
-  toLocalDateTime,
-} from '../../domain/time';
+import { getDatePart, toInstant, toLocalDateTime } from '../../domain/time';
+import { applyDoseChanges } from './doseChanges.commands';
 
 export const FUTURE_TIME_MESSAGE = 'That time hasn’t come yet. Choose an earlier time or day.';
 export const LOCKED_DOSE_MESSAGE = 'This dose is more than 7 days old, so it can’t be changed.';
@@ -50,82 +36,29 @@ function getTakenFields(takenLocalDateTime, now) {
   return { takenAt, takenLocalDateTime };
 }
 
-async function findUnconfirmedDoses(database, takenDoses) {
-  if (takenDoses.length === 0) {
-    return [];
-  }
-  const medicineIds = takenDoses.map((dose) => dose.medicineId);
-  const medicines = await medicineTable.listByIds(database, medicineIds);
-  const windowMinutes = Math.max(...medicines.map(getWarningWindowMinutes));
-  const instants = takenDoses.map((dose) => dose.takenAt).sort();
-  const nearbyDoses = await listTakenDoseEvents(
-    database,
-    medicineIds,
-    addMinutes(instants[0], -windowMinutes),
-    addMinutes(instants.at(-1), windowMinutes),
-  );
-
-  const medicinesById = indexById(medicines);
-  const unconfirmedDoses = [];
-  for (const doseEvent of takenDoses) {
-    const medicine = medicinesById.get(doseEvent.medicineId);
-    const otherDoses = nearbyDoses.filter(
-      (dose) => dose.medicineId === medicine.id && dose.id !== doseEvent.id,
-    );
-    const warnings = findDoseWarnings(medicine, doseEvent.takenAt, otherDoses);
-    if (warnings.length > 0) {
-      unconfirmedDoses.push({ doseEvent, medicine, warnings });
-    } else {
-      // The remaining doses of this batch are checked against this one too.
-      nearbyDoses.push(doseEvent);
-    }
-  }
-  return unconfirmedDoses;
-}
-
-// A note answers nothing, so in an import it must not outrank another phone's record of the dose.
-function getUpdatedAt(previous, current, now) {
-  return previous?.status === current.status && isAutomaticDose(previous) ? null : now;
-}
-
-/** The one path that writes a user's dose changes, so that no caller can omit the warnings. */
-async function applyDoseChanges({ database, now }, proposedChanges, isConfirmed) {
-  const newlyTakenDoses = proposedChanges
-    .filter(({ previous, current }) => current.takenAt && current.takenAt !== previous?.takenAt)
-    .map((change) => change.current);
-  const unconfirmedDoses = isConfirmed ? [] : await findUnconfirmedDoses(database, newlyTakenDoses);
-  const unconfirmedIds = unconfirmedDoses.map(({ doseEvent }) => doseEvent.id);
-
-  const changes = proposedChanges
-    .filter(({ current }) => !unconfirmedIds.includes(current.id))
-    .map(({ previous, current }) => ({
-      previous,
-      current: { ...current, snoozedUntil: null, updatedAt: getUpdatedAt(previous, current, now) },
-    }));
-  await doseEventTable.upsertRecords(
-    database,
-    changes.map((change) => change.current),
-  );
-  return { changes, unconfirmedDoses };
-}
-
 // Ignoring recorded, locked and deleted doses makes a repeated tap or notification action a no-op.
-async function answerDoses(context, { doseEventIds, isConfirmed }, fields) {
+async function answerDoses(context, { doseEventIds, isConfirmed }, getFields) {
   const doseEvents = await doseEventTable.listByIds(context.database, doseEventIds);
   const proposedChanges = doseEvents
     .filter((dose) => !isRecordedDose(dose) && isDoseEditable(dose, context.now))
-    .map((dose) => ({ previous: dose, current: { ...dose, ...fields } }));
+    .map((dose) => ({ previous: dose, current: { ...dose, ...getFields(dose) } }));
   return applyDoseChanges(context, proposedChanges, isConfirmed);
 }
 
-/** Marks pending or missed doses taken now. `request` is `{ doseEventIds, isConfirmed }`. */
+/**
+ * Marks pending or missed doses taken: now, or with `isOnTime` at their scheduled times.
+ * `request` is `{ doseEventIds, isOnTime, isConfirmed }`.
+ */
 export function markDosesTaken(context, request) {
-  return answerDoses(context, request, { status: 'taken', ...getTakenFields(null, context.now) });
+  return answerDoses(context, request, (dose) => ({
+    status: 'taken',
+    ...getTakenFields(request.isOnTime ? dose.scheduledLocalDateTime : null, context.now),
+  }));
 }
 
 /** Marks pending or missed doses skipped. `request` is `{ doseEventIds }`. */
 export function markDosesSkipped(context, request) {
-  return answerDoses(context, request, { status: 'skipped' });
+  return answerDoses(context, request, () => ({ status: 'skipped' }));
 }
 
 async function getEditableDose({ database, now }, doseEventId) {
@@ -212,35 +145,4 @@ export async function deleteExtraDose(context, { doseEventId }) {
   }
   await doseEventTable.deleteByIds(context.database, [doseEventId]);
   return { changes: [{ previous, current: null }], unconfirmedDoses: [] };
-}
-
-// A notification action or an import can write a dose while its Undo is still offered.
-async function assertDosesUnchanged(database, doseEventIds, changes) {
-  const storedDoses = indexById(await doseEventTable.listByIds(database, doseEventIds));
-  const changedId = doseEventIds.find(
-    (id, index) => storedDoses.get(id)?.updatedAt !== changes[index].current?.updatedAt,
-  );
-  if (changedId) {
-    throw new UserFacingError(
-      `Dose event changed after the write to undo: id=${changedId}`,
-      'This dose has changed since then, so that can’t be undone.',
-    );
-  }
-}
-
-/** Restores each previous row, updatedAt included. A pending one follows its medicine as it is now. */
-export async function undoDoseChanges({ database, now }, changes) {
-  const doseEventIds = changes.map(({ previous, current }) => (previous ?? current).id);
-  await assertDosesUnchanged(database, doseEventIds, changes);
-
-  const previousDoses = changes.map((change) => change.previous).filter(Boolean);
-  const medicineIds = previousDoses.map((dose) => dose.medicineId);
-  const medicinesById = indexById(await listMedicinesByIds(database, medicineIds));
-  const restoredDoses = previousDoses.map((dose) =>
-    dose.status === 'pending'
-      ? reconcilePendingDose(dose, medicinesById.get(dose.medicineId), toLocalDate(now))
-      : dose,
-  );
-  await doseEventTable.deleteByIds(database, doseEventIds);
-  await doseEventTable.upsertRecords(database, restoredDoses.filter(Boolean));
 }

@@ -72,12 +72,12 @@ export function useDoseActions() {
   }
 
   return {
-    takeDoses: (doseEvents, medicines) =>
+    takeDoses: (doseEvents, medicines, { isOnTime } = {}) =>
       writeDoses(
         endpoints.markDosesTaken,
-        { doseEventIds: doseEvents.map((dose) => dose.id) },
+        { doseEventIds: doseEvents.map((dose) => dose.id), isOnTime },
         medicines,
-        (dose) => ({ doseEventIds: [dose.id] }),
+        (dose) => ({ doseEventIds: [dose.id], isOnTime }),
       ),
     updateDose: (doseEvent, medicine, fields) =>
       writeDoses(endpoints.updateDoseEvent, { doseEventId: doseEvent.id, fields }, [medicine]),

@@ -57,7 +57,7 @@ export function VitalFormScreen({ navigation, route }) {
             />
           </FieldFrame>
         )}
-        <VitalValueFields metric={metric} />
+        <VitalValueFields metric={metric} isNew={!reading} />
       </Card>
       <Card>
         <FieldRow>

@@ -5,7 +5,16 @@ import { FieldFrame, ListRow, Row, RowGroup, useDialog } from '../../../componen
 import { useNow, useToday } from '../../../contexts/ClockContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { noteSchema } from '../../../domain/schemas/fields';
-import { getDatePart, getTimePart, joinDateTime, toLocalDateTime } from '../../../domain/time';
+import {
+  addDays,
+  DAY_MINUTES,
+  getDatePart,
+  getElapsedMinutes,
+  getTimePart,
+  joinDateTime,
+  toInstant,
+  toLocalDateTime,
+} from '../../../domain/time';
 import { FUTURE_TIME_MESSAGE } from '../doses.commands';
 import { AmountStepper } from './AmountStepper';
 
@@ -14,12 +23,20 @@ export function DoseFields({ fields, doseUnit, minimumDate, onChange }) {
   const styles = useStyles(createStyles);
   const { requestText } = useDialog();
   const today = useToday();
-  const currentLocalDateTime = toLocalDateTime(useNow());
+  const now = useNow();
+  const currentLocalDateTime = toLocalDateTime(now);
 
   const takenLocalDateTime = fields.takenLocalDateTime ?? currentLocalDateTime;
   const date = getDatePart(takenLocalDateTime);
   const time = getTimePart(takenLocalDateTime);
   const changeFields = (changes) => onChange({ ...fields, ...changes });
+
+  // At 00:40, a time of 23:30 means yesterday.
+  function changeTime(nextTime) {
+    const minutesAhead = getElapsedMinutes(now, toInstant(joinDateTime(date, nextTime)));
+    const nextDate = minutesAhead > DAY_MINUTES / 2 ? addDays(date, -1) : date;
+    changeFields({ takenLocalDateTime: joinDateTime(nextDate, nextTime) });
+  }
 
   async function requestNote() {
     const result = await requestText({
@@ -50,7 +67,7 @@ export function DoseFields({ fields, doseUnit, minimumDate, onChange }) {
         label="Time taken"
         value={time}
         boxStyle={styles.dateTimeBox}
-        onChange={(nextTime) => changeFields({ takenLocalDateTime: joinDateTime(date, nextTime) })}
+        onChange={changeTime}
       />
     </Row>
   );

@@ -21,7 +21,7 @@ function UnitField({ metric, unit }) {
   );
 }
 
-export function VitalValueFields({ metric }) {
+export function VitalValueFields({ metric, isNew }) {
   const styles = useStyles(createStyles);
   const { setValue } = useFormContext();
   const diastolicInputRef = useRef(null);
@@ -52,6 +52,7 @@ export function VitalValueFields({ metric }) {
         <FieldRow>
           <TextField
             name="value1"
+            autoFocus={isNew}
             label={series[0].label}
             hint={`Upper, in ${unit.label}`}
             onChangeText={changeSystolicText}
@@ -70,6 +71,7 @@ export function VitalValueFields({ metric }) {
       ) : (
         <TextField
           name="value1"
+          autoFocus={isNew}
           label={series[0].label}
           hint={`In ${unit.label}`}
           {...inputProps}

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildAsNeededMedicine, buildExtraDose, buildMedicine } from '../../../../test/builders';
 import { setSystemTime } from '../../../../test/clock';
 import { listDoseStatuses } from '../../../../test/doseActions';
-import { pressButton, renderApp } from '../../../../test/renderApp';
+import { fillField, pressButton, renderApp } from '../../../../test/renderApp';
 
-const AS_NEEDED_ROW = 'Paracetamol 500 mg';
+const AS_NEEDED_ROW = /^Last taken/;
 
 describe('an as-needed medicine at 03:00, last taken at 23:30', () => {
   function renderWithLimits(limits) {
@@ -28,6 +28,22 @@ describe('an as-needed medicine at 03:00, last taken at 23:30', () => {
     await renderWithLimits({ minIntervalMinutes: 240, maxDosesPer24Hours: 4 });
 
     expect(screen.getByText(text)).toBeVisible();
+  });
+
+  it('lists the doses of the evening before', async () => {
+    await renderWithLimits();
+
+    expect(screen.getByRole('button', { name: /Taken 23:30, dose yesterday/ })).toBeVisible();
+  });
+
+  it('reads a late-evening time as yesterday’s', async () => {
+    await renderWithLimits();
+    await pressButton(AS_NEEDED_ROW);
+
+    await fillField('Time taken', '19:30');
+    await pressButton('Log dose');
+
+    expect(screen.getByText('Paracetamol taken yesterday at 19:30')).toBeOnTheScreen();
   });
 
   it('logs the next dose in 2 taps', async () => {

@@ -196,9 +196,26 @@ describe('week strip', () => {
   it('opens an earlier day', async () => {
     await renderWithTimes(['08:00'], { doseEvents });
 
-    await selectOption('Sun 10, 0 of 1 taken');
+    await selectOption('Sun 10, 0 of 1 taken · 1 skipped');
 
     expect(screen.getByRole('button', { name: /Skipped, dose Sunday at 08:00/ })).toBeVisible();
+  });
+
+  it('marks an earlier day’s missed doses taken at their scheduled time in one tap', async () => {
+    await renderApp({
+      medicines: ['aspirin', 'ramipril'].map((id) =>
+        buildMedicine({
+          id,
+          generatedThroughDate: '2027-01-09',
+          schedules: [{ times: ['08:00'] }],
+        }),
+      ),
+    });
+    await selectOption(/^Sun 10/);
+
+    await pressButton('Mark all taken');
+
+    expect(screen.getAllByText('Taken 08:00')).toHaveLength(2);
   });
 
   it('returns to today when the app is opened on the next day', async () => {

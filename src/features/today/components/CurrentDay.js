@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 
 import { EmptyState } from '../../../components/ui';
 import { useNow, useToday } from '../../../contexts/ClockContext';
 import { isExtraDose } from '../../../domain/doseEvent';
 import { hasReminders, isAsNeeded, isMedicineActive } from '../../../domain/medicine';
-import { getTimePart, toLocalDateTime } from '../../../domain/time';
+import { addDays, getTimePart, toLocalDateTime } from '../../../domain/time';
 import { PausedMedicinesBanner } from '../../cabinet/PausedMedicinesBanner';
 import { SupplyAlerts } from '../../cabinet/SupplyAlerts';
 import { CheckInCard } from '../../health/CheckInCard';
@@ -39,7 +40,20 @@ export function CurrentDay({ medicines, doseEvents }) {
   const schedule = hasSchedule && (
     <DaySchedule key="schedule" date={today} doseEvents={doseEvents} medicines={medicines} />
   );
-  const asNeeded = <AsNeededSection key="asNeeded" medicines={medicines} doseEvents={doseEvents} />;
+  const asNeeded = (
+    <Fragment key="asNeeded">
+      <AsNeededSection medicines={medicines} doseEvents={doseEvents} />
+      <ExtraDoseSection date={today} doseEvents={doseEvents} medicines={medicines} />
+      {isBeforeMorning && (
+        <ExtraDoseSection
+          title="Extra doses yesterday"
+          date={addDays(today, -1)}
+          doseEvents={doseEvents}
+          medicines={medicines}
+        />
+      )}
+    </Fragment>
+  );
 
   return (
     <>
@@ -47,7 +61,7 @@ export function CurrentDay({ medicines, doseEvents }) {
       <PausedMedicinesBanner medicines={medicines} />
       {/* In the night the app is opened for an as-needed dose, which must not need scrolling. */}
       {isBeforeMorning ? [asNeeded, schedule] : [schedule, asNeeded]}
-      <ExtraDoseSection date={today} doseEvents={doseEvents} medicines={medicines} />
+
       {currentMedicines.length === 0 ? (
         <NoMedicinesState />
       ) : (

@@ -39,6 +39,11 @@ export function DaySchedule({ date, doseEvents, medicines }) {
   const today = useToday();
   const isToday = date === today;
 
+  // Until the refresh has generated this day, it would wrongly read as having nothing scheduled.
+  if (medicines.some((medicine) => medicine.generatedThroughDate < date)) {
+    return null;
+  }
+
   const scheduledDoses = doseEvents.filter((dose) => !isExtraDose(dose));
   const dayDoses = scheduledDoses.filter((dose) => getDoseDate(dose) === date);
   const carriedOverDoses = isToday
@@ -71,6 +76,7 @@ export function DaySchedule({ date, doseEvents, medicines }) {
           title={formatter.formatTime(time)}
           icon={getTimeOfDayIcon(time)}
           doseEvents={timeDoses}
+          isPastDay={!isToday}
           dueDoses={dueDoses}
           medicines={medicines}
         />

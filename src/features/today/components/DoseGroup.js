@@ -2,25 +2,29 @@ import { Section } from '../../../components/ui';
 import { DoseList } from '../../doses/DoseList';
 import { useDoseActions } from '../../doses/useDoseActions';
 
-/** `dueDoses` may include doses of other groups. "Take all" takes this group's share of them. */
+/** `dueDoses` may include doses of other groups. A past day's action corrects its missed doses. */
 export function DoseGroup({
   title,
   icon,
   doseEvents,
   dueDoses,
   medicines,
+  isPastDay,
   showsScheduledTime = false,
 }) {
   const { takeDoses } = useDoseActions();
   const groupDueDoses = doseEvents.filter((dose) => dueDoses.includes(dose));
-  const takeAllAction = {
-    label: 'Take all',
-    accessibilityHint: `Marks ${groupDueDoses.length} doses as taken`,
-    onPress: () => takeDoses(groupDueDoses, medicines),
+  const actionDoses = isPastDay
+    ? doseEvents.filter((dose) => dose.status === 'missed')
+    : groupDueDoses;
+  const action = {
+    label: isPastDay ? 'Mark all taken' : 'Take all',
+    accessibilityHint: `Marks ${actionDoses.length} doses as taken`,
+    onPress: () => takeDoses(actionDoses, medicines, { isOnTime: isPastDay }),
   };
 
   return (
-    <Section title={title} icon={icon} action={groupDueDoses.length > 1 && takeAllAction}>
+    <Section title={title} icon={icon} action={actionDoses.length > 1 && action}>
       <DoseList
         doseEvents={doseEvents}
         medicines={medicines}

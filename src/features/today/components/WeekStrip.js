@@ -7,10 +7,16 @@ import { useStyles } from '../../../contexts/ThemeContext';
 import { countDoseStatuses, getTakenFraction } from '../../../domain/adherence';
 import { groupBy } from '../../../domain/collections';
 import { getDoseDate } from '../../../domain/doseEvent';
+import { describeDayCounts } from '../../../domain/statistics';
 
-const DayRing = memo(function DayRing({ dayOfMonth, progress }) {
+const DayRing = memo(function DayRing({ dayOfMonth, progress, hasMissedDose }) {
   return (
-    <ProgressRing progress={progress} size={34} strokeWidth={3} trackColor="separator">
+    <ProgressRing
+      progress={progress}
+      size={34}
+      strokeWidth={3}
+      trackColor={hasMissedDose ? 'missedTrack' : 'separator'}
+    >
       <Text variant="captionStrong" isCompact>
         {dayOfMonth}
       </Text>
@@ -24,16 +30,12 @@ function DayButton({ date, doseEvents, isSelected, onPress }) {
   const weekday = formatter.formatShortWeekday(date);
   const dayOfMonth = Number(date.slice(-2));
   const counts = countDoseStatuses(doseEvents);
-  const summary =
-    counts.scheduledCount > 0
-      ? `${counts.takenCount} of ${counts.scheduledCount} taken`
-      : 'no scheduled doses';
 
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${weekday} ${dayOfMonth}, ${summary}`}
+      aria-label={`${weekday} ${dayOfMonth}, ${describeDayCounts(counts)}`}
       onPress={onPress}
       style={[styles.day, isSelected && styles.selectedDay]}
     >
@@ -45,7 +47,11 @@ function DayButton({ date, doseEvents, isSelected, onPress }) {
       >
         {weekday}
       </Text>
-      <DayRing dayOfMonth={dayOfMonth} progress={getTakenFraction(counts)} />
+      <DayRing
+        dayOfMonth={dayOfMonth}
+        progress={getTakenFraction(counts)}
+        hasMissedDose={counts.missedCount > 0}
+      />
     </Touchable>
   );
 }
