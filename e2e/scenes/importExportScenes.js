@@ -45,6 +45,18 @@ function changeRegimen({ exportedAt, medicines, schedules, vitals }) {
   };
 }
 
+/** An older Warfarin at another amount, and its last dose marked taken two hours earlier. */
+function createConflicts({ medicines: [warfarin, ...otherMedicines], doseEvents }) {
+  const dose = doseEvents.findLast(
+    ({ medicineId, takenAt }) => medicineId === warfarin.id && takenAt,
+  );
+  const takenAt = new Date(Date.parse(dose.takenAt) - 2 * 3_600_000).toISOString();
+  return {
+    medicines: [{ ...warfarin, doseAmount: 2, updatedAt: null }, ...otherMedicines],
+    doseEvents: [{ ...dose, takenAt, takenLocalDateTime: null }],
+  };
+}
+
 function copyRecords(records, copyCount) {
   return Array.from({ length: copyCount }, (_, index) =>
     records.map((record) => ({ ...record, id: `${record.id}-${index}` })),
@@ -124,6 +136,14 @@ export const importExportScenes = [
     async prepare(page) {
       await pasteEditedExport(page, changeRegimen);
       await waitForText(page, 'Ready to import');
+    },
+  },
+  {
+    name: 'import-conflicts',
+    sample: 'household',
+    async prepare(page) {
+      await pasteEditedExport(page, createConflicts);
+      await waitForText(page, 'Was Warfarin taken twice?');
     },
   },
   {

@@ -11,13 +11,16 @@ function describeCycle({ cycleActiveDays, cycleInactiveDays }) {
 
 /** "every day", "every Monday and Friday", "every 3 days" or "for 21 days on, 7 days off". */
 function describeFrequency(schedule, formatter) {
-  const isEveryWeekday = schedule.daysOfWeek.length === ISO_WEEKDAYS.length;
+  const otherWeekdays = ISO_WEEKDAYS.filter((weekday) => !schedule.daysOfWeek.includes(weekday));
   const weekdays = formatList(schedule.daysOfWeek.map(formatter.formatIsoWeekday));
-  if (!schedule.cycleInactiveDays) {
-    return isEveryWeekday ? 'every day' : `every ${weekdays}`;
+  if (schedule.cycleInactiveDays) {
+    const cycle = describeCycle(schedule);
+    return otherWeekdays.length === 0 ? cycle : `${cycle}, only on ${weekdays}`;
   }
-  const cycle = describeCycle(schedule);
-  return isEveryWeekday ? cycle : `${cycle}, only on ${weekdays}`;
+  if (otherWeekdays.length === 1) {
+    return `every day except ${formatter.formatIsoWeekday(otherWeekdays[0])}`;
+  }
+  return otherWeekdays.length === 0 ? 'every day' : `every ${weekdays}`;
 }
 
 function describeDateRange({ startDate, endDate }, formatter, today) {

@@ -11,6 +11,7 @@ it.each([
     '2 tablets every Monday, Wednesday and Friday at 08:00',
     { daysOfWeek: [1, 3, 5], doseAmount: 2 },
   ],
+  ['1 tablet every day except Friday at 08:00', { daysOfWeek: [1, 2, 3, 4, 6, 7] }],
   ['1 tablet every 3 days at 08:00', { cycleActiveDays: 1, cycleInactiveDays: 2 }],
   ['1 tablet for 21 days on, 7 days off at 08:00', { cycleActiveDays: 21, cycleInactiveDays: 7 }],
   ['1 tablet every day at 08:00 until 18 Jan', { endDate: '2027-01-18' }],

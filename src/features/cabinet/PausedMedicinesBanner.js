@@ -1,40 +1,45 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MedicineRow } from '../../components/MedicineRow';
-import { Banner, Button, LinkButton, RowGroup, Sheet } from '../../components/ui';
+import { Banner, Button, LinkButton, Row, RowGroup, Sheet } from '../../components/ui';
 import { useToday } from '../../contexts/ClockContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { isCourseFinished, omitEndedSchedules } from '../../domain/medicine';
 import { describeRegimen } from '../../domain/regimen';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useMedicineState } from './useMedicineState';
 
-function describeRemainingRegimen(medicine, formatter, today) {
-  return isCourseFinished(medicine, today)
-    ? 'Course finished'
-    : describeRegimen(omitEndedSchedules(medicine, today), formatter, today).join('\n');
-}
-
-// Lists each regimen, because a prescription may have changed during the pause.
-function ResumeSheet({ medicines, onClose }) {
+// Shows the regimen, because a prescription may have changed during the pause.
+function PausedMedicineRow({ medicine, onResume }) {
   const formatter = useFormatter();
   const today = useToday();
+  const isNarrowLayout = useIsNarrowLayout();
+  const subtitle = isCourseFinished(medicine, today)
+    ? 'Course finished'
+    : describeRegimen(omitEndedSchedules(medicine, today), formatter, today).join('\n');
+  const button = (
+    <LinkButton label="Resume" aria-label={`Resume ${medicine.name}`} onPress={onResume} />
+  );
+
+  return (
+    <MedicineRow medicine={medicine} subtitle={subtitle} action={!isNarrowLayout && button}>
+      {isNarrowLayout && <Row style={styles.stackedButton}>{button}</Row>}
+    </MedicineRow>
+  );
+}
+
+function ResumeSheet({ medicines, onClose }) {
   const { resumeMedicines } = useMedicineState();
 
   return (
     <Sheet title="Paused medicines" subtitle="Doses start again from now" onClose={onClose}>
       <RowGroup>
         {medicines.map((medicine) => (
-          <MedicineRow
+          <PausedMedicineRow
             key={medicine.id}
             medicine={medicine}
-            subtitle={describeRemainingRegimen(medicine, formatter, today)}
-            action={
-              <LinkButton
-                label="Resume"
-                aria-label={`Resume ${medicine.name}`}
-                onPress={() => resumeMedicines([medicine])}
-              />
-            }
+            onResume={() => resumeMedicines([medicine])}
           />
         ))}
       </RowGroup>
@@ -69,3 +74,7 @@ export function PausedMedicinesBanner({ medicines }) {
   const pausedMedicines = medicines.filter((medicine) => medicine.paused && !medicine.archived);
   return pausedMedicines.length > 0 && <PausedNotice medicines={pausedMedicines} />;
 }
+
+const styles = StyleSheet.create({
+  stackedButton: { marginLeft: -12 },
+});

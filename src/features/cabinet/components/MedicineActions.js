@@ -84,9 +84,9 @@ const createStyles = ({ radius, spacing }) =>
     card: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      columnGap: spacing.xs,
+      gap: 0,
       paddingHorizontal: spacing.sm,
     },
-    action: { flexGrow: 1, minWidth: '22%', alignItems: 'center', gap: 6 },
+    action: { flexGrow: 1, minWidth: '20%', alignItems: 'center', gap: 6 },
     circle: { width: 48, height: 48, borderRadius: radius.full },
   });

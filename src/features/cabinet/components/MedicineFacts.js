@@ -69,12 +69,13 @@ export function MedicineFacts({ medicine, nextDose }) {
       {listFixedSchedules(medicine).map((schedule) => (
         <ScheduleRow key={schedule.id} medicine={medicine} schedule={schedule} />
       ))}
-      {isAsNeeded(medicine) ? (
+      {isAsNeeded(medicine) && (
         <ListRow
           icon="hand-holding-medical"
           title={describeRegimen(medicine, formatter, today)[0]}
         />
-      ) : (
+      )}
+      {nextDose && (
         <ListRow
           accessible
           icon={areRemindersOn ? 'bell' : 'bell-slash'}
@@ -82,7 +83,6 @@ export function MedicineFacts({ medicine, nextDose }) {
           title={areRemindersOn ? 'Reminders on' : 'Reminders off'}
           subtitle={
             areRemindersOn &&
-            nextDose &&
             `Next ${formatter.formatRelativeDateTime(nextDose.scheduledLocalDateTime, today)}`
           }
         />

@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { MedicineIcon } from '../../../components/MedicineIcon';
-import { Column, Row, Text } from '../../../components/ui';
+import { Column, Text } from '../../../components/ui';
 import { capitalizeText } from '../../../domain/text';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { MedicineBadges } from './MedicineBadges';
 
 // A longer name does not fit beside the icon at the larger size.
@@ -11,20 +14,24 @@ export function MedicineHeader({ medicine }) {
   const description = [strength, form !== 'other' && form].filter(Boolean).join(' ');
   const details = [strength ? description : capitalizeText(description), usage].filter(Boolean);
 
+  const isNarrowLayout = useIsNarrowLayout();
+  const isShortName = name.length <= MAX_SHORT_NAME_LENGTH && !isNarrowLayout;
+
   return (
-    <Row gap="lg">
-      <MedicineIcon medicine={medicine} size={84} />
-      <Column isFlexible gap="xs">
-        <Text
-          role="heading"
-          variant={name.length > MAX_SHORT_NAME_LENGTH ? 'title' : 'pageTitle'}
-          isCompact
-        >
+    <Column gap="lg" style={!isNarrowLayout && styles.row}>
+      <MedicineIcon medicine={medicine} size={isNarrowLayout ? 64 : 84} />
+      <Column isFlexible={!isNarrowLayout} gap="xs" style={styles.text}>
+        <Text role="heading" variant={isShortName ? 'pageTitle' : 'title'}>
           {name}
         </Text>
         {details.length > 0 && <Text color="textMuted">{details.join('\n')}</Text>}
         <MedicineBadges medicine={medicine} />
       </Column>
-    </Row>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  text: { justifyContent: 'center' },
+});

@@ -31,7 +31,7 @@ export function DescriptionCard({ isNew }) {
       <TextField
         name="strength"
         label="Strength"
-        placeholder="For example 500 mg"
+        placeholder="Such as 500 mg"
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -69,8 +69,7 @@ function MedicineForm({ detail, defaultColor }) {
         <TextField
           name="usage"
           label="Instructions"
-          placeholder="For example, take with food"
-          hint="Shown with each dose on Today."
+          hint="Such as “Take with food”. Shown with each dose."
         />
         <TextField name="notes" label="Notes" multiline />
       </Card>

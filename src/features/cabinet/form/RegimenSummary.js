@@ -86,5 +86,5 @@ export function RegimenSummary({ detail }) {
 
 const styles = StyleSheet.create({
   // A long taper must leave room for the fields when the keyboard is open.
-  lines: { maxHeight: 90 },
+  lines: { maxHeight: 130 },
 });

@@ -73,7 +73,7 @@ export const DoseRow = memo(function DoseRow({ doseEvent, medicine, hasIcon, sho
         }
       >
         <Text variant="caption" color="textMuted">
-          {amountText}
+          {preventNumberBreaks(amountText)}
           {hasRoomForStatus ? ' · ' : '\n'}
           <Text
             variant={status === 'pending' ? 'caption' : 'captionStrong'}

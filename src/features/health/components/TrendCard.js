@@ -7,6 +7,7 @@ import { useToday } from '../../../contexts/ClockContext';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { useStyles } from '../../../contexts/ThemeContext';
 import { getDisplayUnit, summarizeReadings } from '../../../domain/vitals';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useSettings } from '../../../store/settings.api';
 import { formatReadingTime } from '../healthText';
 import { VitalChart } from './VitalChart';
@@ -59,6 +60,7 @@ export function TrendCard({ trend, dayCount, onChangeDayCount }) {
   const styles = useStyles(createStyles);
   const formatter = useFormatter();
   const today = useToday();
+  const isNarrowLayout = useIsNarrowLayout();
   const unit = getDisplayUnit(trend.metric, useSettings());
   const summary = useMemo(() => summarizeReadings(trend.readings), [trend]);
   // A selection applies only to the trend that was touched, so new data shows the latest reading.
@@ -85,7 +87,7 @@ export function TrendCard({ trend, dayCount, onChangeDayCount }) {
               label="Average"
               values={summary.average}
               unit={unit}
-              style={styles.average}
+              style={!isNarrowLayout && styles.average}
             />
           </Row>
           <VitalChart
@@ -118,5 +120,5 @@ const createStyles = ({ colors, spacing }) =>
       borderTopWidth: 1,
       borderTopColor: colors.separator,
     },
-    periodFigure: { minWidth: '50%' },
+    periodFigure: { paddingRight: spacing.sm, minWidth: '50%' },
   });

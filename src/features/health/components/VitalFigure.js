@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '../../../components/ui';
 import { useFormatter } from '../../../contexts/FormatterContext';
+import { NO_VALUE_TEXT } from '../../../domain/statistics';
 import { formatVitalReading, formatVitalValues } from '../../../domain/vitals';
 
 /** A labelled reading or average. `values` is null when there is none. `suffix` extends `label`. */
@@ -31,7 +32,9 @@ export function VitalFigure({
         {label}
       </Text>
       <Row gap={null} isWrapping style={styles.valueRow}>
-        <Text variant={variant}>{values ? formatVitalValues(values, unit, formatter) : '—'}</Text>
+        <Text variant={variant}>
+          {values ? formatVitalValues(values, unit, formatter) : NO_VALUE_TEXT}
+        </Text>
         {values && caption && (
           <Text variant="caption" color="textMuted">
             {caption}
