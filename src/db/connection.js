@@ -7,6 +7,8 @@ const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA journal_mode = WAL;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -16000; -- In kB. With the default, a large import rewrites its index pages.
 `;
 
 /**

@@ -7,8 +7,9 @@ export const JSON_LIST = '(SELECT value FROM json_each(?))';
 /** Returns the row conversion and the generic statements for a table with an `id` primary key. */
 export function defineTable({ name, columns, booleanColumns = [], jsonColumns = [] }) {
   const rowPlaceholders = `(${columns.map(() => '?').join(', ')})`;
+  // Neither key ever changes, and assigning one makes SQLite visit every row that refers to it.
   const upsertAssignments = columns
-    .filter((column) => column !== 'id')
+    .filter((column) => column !== 'id' && column !== 'profileId')
     .map((column) => `${column} = excluded.${column}`)
     .join(', ');
 

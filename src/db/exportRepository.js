@@ -48,9 +48,12 @@ export async function listRecordsToMerge(database, envelope) {
   const serializeIds = (kind) => JSON.stringify(envelope[kind].map((record) => record.id));
   const records = {};
   for (const [kind, { table, profileCondition }] of Object.entries(SOURCES)) {
+    // A join, because IN would first build an index of every id in the envelope.
     records[kind] = await table.selectRecords(
       database,
-      `WHERE ${profileCondition} OR id IN ${JSON_LIST}`,
+      `WHERE ${profileCondition} OR rowid IN (
+         SELECT stored.rowid FROM json_each(?) CROSS JOIN ${table.name} AS stored ON stored.id = value
+       )`,
       [serializeIds('profiles'), serializeIds(kind)],
     );
   }
