@@ -26,7 +26,10 @@ function createProject(platform, testMatch) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    createProject('ios', ['<rootDir>/{src,dev,test,plugins}/**/*.test.js']),
-    createProject('android', ['<rootDir>/{test/acceptance,src/native}/**/*.test.js']),
+    createProject('ios', ['<rootDir>/{src,test}/**/*.test.js', '!**/*OnAndroid.test.js']),
+    createProject('android', [
+      '<rootDir>/{test/acceptance,src/native}/**/*.test.js',
+      '!**/*OnIos.test.js',
+    ]),
   ],
 };

@@ -1,9 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { Linking, Platform } from 'react-native';
 
-import appConfig from '../../../app.json';
 import {
   emitBackgroundEvent,
   emitForegroundEvent,
@@ -12,29 +8,9 @@ import {
   setNotificationSettings,
 } from '../../../test/fakes/fakeNotifeeModule';
 import { notifications } from '../notifications';
+import { getSystemStatus, scheduleTrigger, TRIGGER } from './notificationActions';
 
-const { AlarmType, AndroidImportance, EventType, RepeatFrequency, TriggerType } =
-  jest.requireActual('@notifee/react-native');
-
-const TRIGGER = {
-  id: 'dose/sam/2027-01-12T20:00',
-  kind: 'dose',
-  title: 'Time for Sam’s medicine',
-  body: '1 medicine due at 20:00',
-  timestamp: Date.parse('2027-01-12T20:00:00Z'),
-  hasActions: true,
-};
-
-/** Resolves with what the native module received, after Notifee's validation. */
-async function scheduleTrigger(overrides) {
-  await notifications.scheduleTriggers([{ ...TRIGGER, ...overrides }]);
-  const [notification, trigger] = notifeeModule.createTriggerNotification.mock.lastCall;
-  return { notification, trigger };
-}
-
-function getSystemStatus(wasPermissionRequested = true) {
-  return notifications.getSystemStatus({ wasPermissionRequested });
-}
+const { EventType, RepeatFrequency, TriggerType } = jest.requireActual('@notifee/react-native');
 
 beforeEach(resetNotifeeModule);
 
@@ -162,123 +138,3 @@ describe('events', () => {
     expect(await notifications.getLaunchNotification()).toEqual(expectedNotification);
   });
 });
-
-if (Platform.OS === 'android') {
-  describe('Android', () => {
-    it.each([
-      [1, 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
-      [0, 'SET_AND_ALLOW_WHILE_IDLE'],
-    ])('with the exact alarm setting %i uses %s', async (alarm, expectedType) => {
-      setNotificationSettings({ alarm });
-
-      const { trigger } = await scheduleTrigger();
-
-      expect(trigger.alarmManager).toEqual({ type: AlarmType[expectedType] });
-    });
-
-    it('reports the exact alarm and battery settings', async () => {
-      setNotificationSettings({ alarm: 0 });
-      notifeeModule.isBatteryOptimizationEnabled.mockResolvedValue(true);
-
-      expect((await getSystemStatus()).androidSettings).toEqual({
-        areExactAlarmsAllowed: false,
-        isBatteryOptimized: true,
-      });
-    });
-
-    it.each([
-      ['alarms', 'openAlarmPermissionSettings'],
-      ['battery', 'openBatteryOptimizationSettings'],
-    ])('opens the %s page', async (page, methodName) => {
-      await notifications.openSystemSettings(page);
-
-      expect(notifeeModule[methodName]).toHaveBeenCalledTimes(1);
-    });
-
-    it('reads a blocked channel as denied', async () => {
-      notifeeModule.isChannelBlocked.mockResolvedValue(true);
-
-      expect((await getSystemStatus()).permission).toBe('denied');
-    });
-
-    it('posts to a channel with sound and high importance', async () => {
-      const { notification } = await scheduleTrigger();
-
-      expect(notifeeModule.createChannel.mock.lastCall[0]).toMatchObject({
-        id: notification.android.channelId,
-        sound: 'default',
-        importance: AndroidImportance.HIGH,
-      });
-    });
-
-    it('launches the app on a press', async () => {
-      const { notification } = await scheduleTrigger();
-
-      expect(notification.android.pressAction).toEqual({
-        id: 'default',
-        launchActivity: 'default',
-      });
-    });
-
-    it('has three buttons that do not launch the app', async () => {
-      const { notification } = await scheduleTrigger();
-
-      expect(notification.android.actions).toEqual([
-        { title: 'Taken', pressAction: { id: 'taken' } },
-        { title: 'Snooze 10 min', pressAction: { id: 'snooze' } },
-        { title: 'Skip', pressAction: { id: 'skip' } },
-      ]);
-    });
-
-    it('gives Gradle a repository that holds Notifee’s core library', () => {
-      const [, { android }] = appConfig.expo.plugins.find(
-        ([name]) => name === 'expo-build-properties',
-      );
-
-      const libraryPath = path.resolve(
-        'android/app',
-        android.extraMavenRepos[0],
-        'app/notifee/core',
-      );
-      expect(existsSync(libraryPath)).toBe(true);
-    });
-
-    it('uses the monochrome icon', async () => {
-      const { notification } = await scheduleTrigger();
-
-      expect(notification.android.smallIcon).toBe('notification_icon');
-    });
-  });
-} else {
-  describe('iOS', () => {
-    it('is time sensitive and has a sound', async () => {
-      const { notification } = await scheduleTrigger();
-
-      expect(notification.ios).toMatchObject({
-        sound: 'default',
-        interruptionLevel: 'timeSensitive',
-      });
-    });
-
-    it('has the time-sensitive entitlement', () => {
-      expect(appConfig.expo.ios.entitlements).toMatchObject({
-        'com.apple.developer.usernotifications.time-sensitive': true,
-      });
-    });
-
-    it('registers the category of its buttons before scheduling', async () => {
-      const { notification } = await scheduleTrigger();
-
-      const { setNotificationCategories, createTriggerNotification } = notifeeModule;
-      expect(setNotificationCategories.mock.lastCall[0]).toMatchObject([
-        {
-          id: notification.ios.categoryId,
-          actions: [{ id: 'taken' }, { id: 'snooze' }, { id: 'skip' }],
-        },
-      ]);
-      expect(setNotificationCategories.mock.invocationCallOrder[0]).toBeLessThan(
-        createTriggerNotification.mock.invocationCallOrder[0],
-      );
-    });
-  });
-}
