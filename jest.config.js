@@ -25,6 +25,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with each test file that it runs.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     createProject('ios', ['<rootDir>/{src,test}/**/*.test.js', '!**/*OnAndroid.test.js']),
     createProject('android', [

@@ -12,7 +12,11 @@ function createAppWithDose() {
 
 it.each([
   ['a second dose at the same scheduled time', { id: 'copy' }, 'UNIQUE'],
-  ['a dose whose profile is not the medicine’s', { profileId: 'dad' }, 'FOREIGN KEY'],
+  [
+    'a new dose whose profile is not the medicine’s',
+    { profileId: 'dad', scheduledLocalDateTime: '2027-01-12T20:00' },
+    'FOREIGN KEY',
+  ],
   ['a taken dose without takenAt', { status: 'taken', takenLocalDateTime: null }, 'CHECK'],
   ['an amount of zero', { amount: 0 }, 'CHECK'],
 ])('rejects %s', async (_description, fields, constraint) => {
