@@ -2,13 +2,14 @@ import { Mutex } from 'async-mutex';
 
 import { migrateDatabase } from './migrate';
 
-// These must run outside a transaction, on each new connection.
+// These must run outside a transaction, on each new connection. The 16 MB cache holds the index
+// pages that a large import writes repeatedly, and temp_store keeps VACUUM's copy off the disk.
 const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA journal_mode = WAL;
   PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -16000; -- In kB. With the default, a large import rewrites its index pages.
+  PRAGMA cache_size = -16000;
 `;
 
 /**

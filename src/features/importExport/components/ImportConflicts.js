@@ -3,6 +3,7 @@ import { useToday } from '../../../contexts/ClockContext';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import { describePrescription } from '../../../domain/import/describeMedicineChange';
 import { formatMedicineName } from '../../../domain/medicine';
+import { preventNumberBreaks } from '../../../domain/text';
 
 function DoseConflictBanner({ medicineName, stored, imported }) {
   const formatter = useFormatter();
@@ -21,17 +22,30 @@ function DoseConflictBanner({ medicineName, stored, imported }) {
 function KeptMedicineBanner({ stored, imported }) {
   const formatter = useFormatter();
   const today = useToday();
-  const describeVersion = (medicine) =>
-    `${formatMedicineName(medicine)}, ${describePrescription(medicine, formatter, today).join('; ')}`;
+  const listPhrases = (medicine) => [
+    formatMedicineName(medicine),
+    ...describePrescription(medicine, formatter, today),
+  ];
+  const listDifferences = (label, medicine, otherMedicine) =>
+    listPhrases(medicine)
+      .filter((phrase) => !listPhrases(otherMedicine).includes(phrase))
+      .map((phrase) => `${label}: ${preventNumberBreaks(phrase)}`);
 
-  if (describeVersion(stored) === describeVersion(imported)) {
+  const lines = [
+    ...listDifferences('This phone', stored, imported),
+    ...listDifferences('The export', imported, stored),
+  ];
+  if (lines.length === 0) {
     return null;
   }
   return (
     <Banner
       icon="not-equal"
       title={`${stored.name} is different in this export`}
-      message={`The export has ${describeVersion(imported)}. This phone’s was edited later and is kept: ${describeVersion(stored)}. Check that it is right.`}
+      message={[
+        'This phone’s version was edited later, so it is kept. Check that it is right.',
+        ...lines,
+      ].join('\n\n')}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
 
 import { EmptyState } from '../../../components/ui';
 import { useNow, useToday } from '../../../contexts/ClockContext';
@@ -40,10 +39,14 @@ export function CurrentDay({ medicines, doseEvents }) {
   const schedule = hasSchedule && (
     <DaySchedule key="schedule" date={today} doseEvents={doseEvents} medicines={medicines} />
   );
-  const asNeeded = (
-    <Fragment key="asNeeded">
-      <AsNeededSection medicines={medicines} doseEvents={doseEvents} />
-      <ExtraDoseSection date={today} doseEvents={doseEvents} medicines={medicines} />
+  const asNeeded = <AsNeededSection key="asNeeded" medicines={medicines} doseEvents={doseEvents} />;
+
+  return (
+    <>
+      {medicines.filter(isMedicineActive).some(hasReminders) && <ReminderPermissionBanner />}
+      <PausedMedicinesBanner medicines={medicines} />
+      {/* In the night the app is opened for an as-needed dose, which must not need scrolling. */}
+      {isBeforeMorning ? [asNeeded, schedule] : [schedule, asNeeded]}
       {isBeforeMorning && (
         <ExtraDoseSection
           title="Extra doses yesterday"
@@ -52,15 +55,7 @@ export function CurrentDay({ medicines, doseEvents }) {
           medicines={medicines}
         />
       )}
-    </Fragment>
-  );
-
-  return (
-    <>
-      {medicines.filter(isMedicineActive).some(hasReminders) && <ReminderPermissionBanner />}
-      <PausedMedicinesBanner medicines={medicines} />
-      {/* In the night the app is opened for an as-needed dose, which must not need scrolling. */}
-      {isBeforeMorning ? [asNeeded, schedule] : [schedule, asNeeded]}
+      <ExtraDoseSection date={today} doseEvents={doseEvents} medicines={medicines} />
 
       {currentMedicines.length === 0 ? (
         <NoMedicinesState />

@@ -9,14 +9,9 @@ import { groupBy } from '../../../domain/collections';
 import { getDoseDate } from '../../../domain/doseEvent';
 import { describeDayCounts } from '../../../domain/statistics';
 
-const DayRing = memo(function DayRing({ dayOfMonth, progress, hasMissedDose }) {
+const DayRing = memo(function DayRing({ dayOfMonth, progress, trackColor }) {
   return (
-    <ProgressRing
-      progress={progress}
-      size={34}
-      strokeWidth={3}
-      trackColor={hasMissedDose ? 'missedTrack' : 'separator'}
-    >
+    <ProgressRing progress={progress} size={34} strokeWidth={3} trackColor={trackColor}>
       <Text variant="captionStrong" isCompact>
         {dayOfMonth}
       </Text>
@@ -30,6 +25,8 @@ function DayButton({ date, doseEvents, isSelected, onPress }) {
   const weekday = formatter.formatShortWeekday(date);
   const dayOfMonth = Number(date.slice(-2));
   const counts = countDoseStatuses(doseEvents);
+  // The track also stands for pending doses, which are never red.
+  const hasEndedWithMissedDose = counts.missedCount > 0 && counts.pendingCount === 0;
 
   return (
     <Touchable
@@ -50,7 +47,7 @@ function DayButton({ date, doseEvents, isSelected, onPress }) {
       <DayRing
         dayOfMonth={dayOfMonth}
         progress={getTakenFraction(counts)}
-        hasMissedDose={counts.missedCount > 0}
+        trackColor={hasEndedWithMissedDose ? 'missedTrack' : 'separator'}
       />
     </Touchable>
   );
