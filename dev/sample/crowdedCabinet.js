@@ -42,7 +42,7 @@ export const crowdedCabinet = [
         name: 'Amlodipine',
         color: 'blue',
         paused: true,
-        schedules: [{ times: ['09:00'], startDay: 1 }],
+        schedules: [{ times: ['09:00'] }],
       },
       ...numberedMedicines,
     ],

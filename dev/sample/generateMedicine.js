@@ -13,6 +13,7 @@ import {
 // A dose scheduled more recently than this stays pending, so that Today has something due.
 const ANSWER_DELAY_MINUTES = 150;
 const MAX_LATENESS_MINUTES = 25;
+const PAUSED_DAY_COUNT = 5;
 
 function answerDose(dose, adherence, { now, getRandom }) {
   if (addMinutes(dose.scheduledAt, ANSWER_DELAY_MINUTES) > now) {
@@ -90,7 +91,8 @@ export function generateMedicine(definition, profile, context) {
     })),
   };
 
-  const scheduledDoses = expandSchedule(medicine, { startDate: firstDate, endDate: today }).map(
+  const endDate = medicine.paused ? toDate(-PAUSED_DAY_COUNT) : today;
+  const scheduledDoses = expandSchedule(medicine, { startDate: firstDate, endDate }).map(
     (plannedDose) =>
       answerDose(createPendingDose(createId(), medicine, plannedDose), profile.adherence, context),
   );

@@ -1,4 +1,4 @@
-/** A parent with nine medicines, including weekday amounts, a taper and an interval. */
+/** A parent with nine medicines (weekday amounts, a taper, an interval) and one that is paused. */
 export const dad = {
   name: 'Dad',
   birthYear: 1946,
@@ -75,6 +75,13 @@ export const dad = {
       schedules: [{ times: ['21:00'] }],
     },
     { name: 'Simvastatin', strength: '40 mg', color: 'violet', schedules: [{ times: ['21:00'] }] },
+    {
+      name: 'Amlodipine',
+      strength: '5 mg',
+      color: 'green',
+      paused: true,
+      schedules: [{ times: ['08:00'] }],
+    },
   ],
   vitals: [
     {
