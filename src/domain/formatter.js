@@ -104,8 +104,6 @@ export function createFormatter({ languageTag, uses24HourClock }) {
     formatWeekdayDate: createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
     /** "January 2027" */
     formatMonth: createDateFormat({ month: 'long', year: 'numeric' }),
-    /** "Tuesday", from a date. */
-    formatWeekday,
     /** "Tue", from a date. */
     formatShortWeekday,
     /** "Tuesday", from 2. */
